@@ -27,6 +27,7 @@ const surfaces: ColorName[] = ['background', 'surface', 'card', 'surfaceVariant'
 const textColors: ColorName[] = [
   'onSurface',
   'onSurfaceVariant',
+  'placeholder',
   'primary',
   'success',
   'warning',

@@ -6,6 +6,8 @@ export const spacing = {
   xl: 20,
   xxl: 24,
   xxxl: 32,
+  /** Padding inside cards and rows. */
+  card: 14,
   /** Horizontal margin of every screen and sheet. */
   screen: 22,
 } as const;

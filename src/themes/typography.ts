@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export type TextVariant =
   | 'figure'
@@ -11,6 +11,7 @@ export type TextVariant =
   | 'chip'
   | 'caption'
   | 'badge'
+  | 'code'
   | 'label';
 
 export type Typography = Record<TextVariant, TextStyle & { fontSize: number; lineHeight: number }>;
@@ -49,6 +50,11 @@ export function createTypography(language: string): Typography {
     chip: { ...fonts.medium, fontSize: 14, lineHeight: 18 },
     caption: { ...fonts.regular, fontSize: 13, lineHeight: 18 },
     badge: { ...fonts.semibold, fontSize: 12, lineHeight: 16 },
+    code: {
+      fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+      fontSize: 12,
+      lineHeight: 18,
+    },
     label: {
       ...fonts.semibold,
       fontSize: 12,

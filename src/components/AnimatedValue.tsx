@@ -1,0 +1,36 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { durations, spacing } from '@/themes';
+
+import { Text, type TextProps } from './Text';
+
+interface AnimatedValueProps extends Omit<TextProps, 'children'> {
+  value: string;
+}
+
+/** One line of text that rises into place when `value` changes. Reanimated honours Reduce Motion. */
+export function AnimatedValue({ value, ...textProps }: AnimatedValueProps): ReactElement {
+  const previousValue = useRef(value);
+  const progress = useSharedValue(1);
+
+  useEffect(() => {
+    if (previousValue.current === value) return;
+    previousValue.current = value;
+    progress.set(0);
+    progress.set(withTiming(1, { duration: durations.long }));
+  }, [progress, value]);
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: 0.25 + 0.75 * progress.get(),
+    transform: [{ translateY: spacing.sm * (1 - progress.get()) }],
+  }));
+
+  return (
+    <Animated.View style={animatedStyle}>
+      <Text numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+        {value}
+      </Text>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/themes';
+import { playSelectionHaptic } from '@/utils/haptics';
+
+import { CHIP_TOUCH_PADDING, FilterChip } from './FilterChip';
+import type { IconName } from './Icon';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+interface ChipGroupProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `scroll` is one line that runs to the screen's edges; `wrap` suits forms and sheets. */
+  layout?: 'scroll' | 'wrap';
+  isDisabled?: boolean;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  layout = 'scroll',
+  isDisabled,
+}: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, styles[layout]]}>
+      {options.map((option) => (
+        <FilterChip
+          key={String(option.value)}
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          isDisabled={isDisabled}
+          onPress={() => {
+            playSelectionHaptic();
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </View>
+  );
+
+  if (layout === 'wrap') return chips;
+
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', columnGap: spacing.sm },
+  wrap: { flexWrap: 'wrap', flexShrink: 1, marginVertical: -CHIP_TOUCH_PADDING },
+  scroll: { paddingHorizontal: spacing.screen },
+  scrollView: {
+    flexGrow: 0,
+    marginHorizontal: -spacing.screen,
+    marginVertical: -CHIP_TOUCH_PADDING,
+  },
+});

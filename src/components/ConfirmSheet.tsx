@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errorMessages';
+
+import { Banner } from './Banner';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Text } from './Text';
+
+interface ConfirmSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The sheet stays open until the caller closes it, so that it can show `error`. */
+  onConfirm: () => void;
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  isDestructive?: boolean;
+  requiresConnection?: boolean;
+  /** The error of the failed request, if any. */
+  error?: unknown;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isDestructive = false,
+  error,
+  children,
+  ...confirmButtonProps
+}: ConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
+      <Text color="onSurfaceVariant" align="center">
+        {message}
+      </Text>
+      {children}
+      {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}
+      <ButtonRow>
+        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+        <Button
+          {...confirmButtonProps}
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={onConfirm}
+        />
+      </ButtonRow>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { defineStyles, radii, spacing, type Tone, useStyles } from '@/themes';
+
+import { Button, type ButtonProps } from './Button';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { MetricsSurface } from './MetricsSurface';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={styles.illustration}>
+        <MetricsSurface style={styles.backCard}>
+          <View style={[styles.line, styles.backLine]} />
+        </MetricsSurface>
+        <Card style={styles.frontCard}>
+          <IconCircle icon={icon} tone={tone} size={40} />
+          <View style={styles.lines}>
+            <View style={styles.line} />
+            <View style={[styles.line, styles.shortLine]} />
+          </View>
+        </Card>
+      </View>
+      <Text variant="section" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
+      ) : null}
+      {action ? <Button size="compact" style={styles.action} {...action} /> : null}
+    </View>
+  );
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  container: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xxl,
+  },
+  illustration: { width: 188, height: 112, marginBottom: spacing.lg },
+  backCard: { width: 156, height: 80, borderRadius: radii.card, transform: [{ rotate: '-6deg' }] },
+  frontCard: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: 164,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.md,
+    boxShadow: `0 10px 24px ${colors.shadow}`,
+    transform: [{ rotate: '3deg' }],
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { height: 8, borderRadius: radii.round, backgroundColor: colors.outline },
+  shortLine: { width: '60%' },
+  backLine: { width: '55%', backgroundColor: colors.metricsCardDivider },
+  action: { marginTop: spacing.sm, maxWidth: '100%' },
+}));

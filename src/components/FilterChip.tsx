@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing, useTheme } from '@/themes';
+
+import { Icon, type IconName } from './Icon';
+import { useControlColor } from './SurfaceContext';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Transparent padding above and below a chip that brings it to the minimum touch target. */
+export const CHIP_TOUCH_PADDING = (sizes.touchTarget - sizes.chip) / 2;
+
+interface FilterChipProps {
+  label: string;
+  icon?: IconName;
+  isSelected: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export function FilterChip({
+  label,
+  icon,
+  isSelected,
+  isDisabled = false,
+  onPress,
+}: FilterChipProps): ReactElement {
+  const { colors } = useTheme();
+  const controlColor = useControlColor();
+  const foreground = isSelected ? 'onPrimary' : 'onSurface';
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.touchTarget, isDisabled && styles.disabled]}
+    >
+      <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : controlColor }]}>
+        {icon ? <Icon name={icon} size={16} color={foreground} /> : null}
+        <Text variant="chip" color={foreground} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { paddingVertical: CHIP_TOUCH_PADDING },
+  disabled: { opacity: 0.5 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.chip,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,43 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { spacing } from '@/themes';
+
+import { ContentPanel } from './ContentPanel';
+import { ContentPanelEnd } from './ContentPanelEnd';
+import { ScreenFrame, type ScreenProps } from './ScreenFrame';
+
+interface FormScreenProps extends ScreenProps {
+  scrollViewRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
+  children: ReactNode;
+}
+
+/** A screen that keeps the focused field and its footer above the keyboard. */
+export function FormScreen({
+  scrollViewRef,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactElement {
+  return (
+    <ScreenFrame {...screenProps}>
+      {(scrollingHeader, footerHeight) => (
+        <KeyboardAwareScrollView
+          ref={scrollViewRef}
+          // Leaves room for the footer and for the message under the focused field.
+          bottomOffset={footerHeight + spacing.xxxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {scrollingHeader}
+          <ContentPanel>{children}</ContentPanel>
+          <ContentPanelEnd hasFooter={Boolean(screenProps.footer)} />
+        </KeyboardAwareScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { spacing } from '@/themes';
+
+import { EmptyState } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { ListSkeleton } from './ListSkeleton';
+
+interface QueryContentProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's data whenever it has any, and otherwise its offline, error or loading state. */
+export function QueryContent<Data>({
+  query,
+  skeleton = <ListSkeleton layout="grouped" />,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  if (query.data !== undefined) return children(query.data);
+
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('components.notSaved.title')}
+        message={t('components.notSaved.message')}
+      />
+    );
+  }
+
+  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+
+  return (
+    <View accessible aria-busy aria-label={t('components.loading')} style={styles.skeleton}>
+      {skeleton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md },
+});

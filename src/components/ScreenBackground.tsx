@@ -1,0 +1,73 @@
+import { memo, type PropsWithChildren, type ReactElement, useId } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+
+import { type ColorName, defineStyles, useStyles, useTheme } from '@/themes';
+
+/** An ellipse that fades outwards. Its centre and radii are fractions of the window's size. */
+interface Glow {
+  color: ColorName;
+  opacity: number;
+  center: [number, number];
+  radii: [number, number];
+}
+
+const LIGHT_GLOWS: Glow[] = [
+  { color: 'secondaryGlow', opacity: 0.45, center: [1, 0.2], radii: [0.85, 0.34] },
+  { color: 'secondaryGlow', opacity: 0.4, center: [0, 0.56], radii: [0.95, 0.36] },
+  { color: 'secondaryGlow', opacity: 0.4, center: [1, 0.94], radii: [0.8, 0.32] },
+  { color: 'primaryGlow', opacity: 1, center: [0.08, 0.02], radii: [0.8, 0.34] },
+];
+
+const DARK_GLOWS: Glow[] = [
+  { color: 'secondaryGlow', opacity: 0.36, center: [1, 0.2], radii: [0.8, 0.26] },
+  { color: 'primaryGlow', opacity: 0.8, center: [0.1, 0.02], radii: [0.9, 0.32] },
+];
+
+/** Fills the screen with the soft gradient and lays `children` over it. */
+export function ScreenBackground({ children }: PropsWithChildren): ReactElement {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.screen}>
+      <Glows />
+      {children}
+    </View>
+  );
+}
+
+const Glows = memo(function Glows(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const idPrefix = useId();
+  const glows = isDark ? DARK_GLOWS : LIGHT_GLOWS;
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width={width} height={height}>
+        <Defs>
+          {glows.map(({ color, opacity }, index) => (
+            <RadialGradient key={index} id={`${idPrefix}${index}`}>
+              <Stop offset={0} stopColor={colors[color]} stopOpacity={opacity} />
+              <Stop offset={1} stopColor={colors[color]} stopOpacity={0} />
+            </RadialGradient>
+          ))}
+        </Defs>
+        {glows.map(({ center, radii }, index) => (
+          <Ellipse
+            key={index}
+            cx={center[0] * width}
+            cy={center[1] * height}
+            rx={radii[0] * width}
+            ry={radii[1] * height}
+            fill={`url(#${idPrefix}${index})`}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+});
+
+const createStyles = defineStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+}));

@@ -1,0 +1,163 @@
+import GorhomBottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { defineStyles, durations, radii, sizes, spacing, useStyles } from '@/themes';
+
+import { IconButton } from './IconButton';
+import { SurfaceContext } from './SurfaceContext';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: durations.long, easing: Easing.out(Easing.cubic) };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+export interface SheetViewProps {
+  isOpen: boolean;
+  /** Called for a swipe down, a tap on the backdrop, Close and Android Back. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** `content` fits the sheet to its children. `full` is for children that scroll by themselves. */
+  height?: 'content' | 'full';
+  children?: ReactNode;
+}
+
+/** The visible part of `BottomSheet`. */
+export function SheetView({
+  isOpen,
+  onClose,
+  title,
+  subtitle,
+  height = 'content',
+  children,
+}: SheetViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const sheetRef = useRef<GorhomBottomSheet>(null);
+  const topInset = insets.top + spacing.xxl;
+
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.forceClose();
+  }, [isOpen]);
+
+  const content = (
+    <SurfaceContext value="panel">
+      <View style={styles.header}>
+        <Text variant="section" role="heading" align="center" style={styles.title}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="onSurfaceVariant" align="center">
+            {subtitle}
+          </Text>
+        ) : null}
+        <View style={styles.closeButton}>
+          <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+        </View>
+      </View>
+      {children}
+    </SurfaceContext>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <GorhomBottomSheet
+        ref={sheetRef}
+        // By default the sheet is one accessibility element, which hides its children on iOS.
+        accessible={false}
+        accessibilityLabel={null}
+        accessibilityRole="none"
+        animationConfigs={ANIMATION_CONFIG}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enableBlurKeyboardOnGesture
+        enableDynamicSizing={height === 'content'}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        maxDynamicContentSize={windowHeight - topInset}
+        snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        topInset={topInset}
+        onClose={isOpen ? onClose : undefined}
+      >
+        {height === 'full' ? (
+          <View style={[styles.content, styles.fullHeight]}>{content}</View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {content}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </GorhomBottomSheet>
+    </View>
+  );
+}
+
+// The library's own backdrop, background and handle announce themselves in English only.
+
+function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        style={[style, styles.backdrop]}
+      />
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return <View style={[style, styles.background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles(createStyles);
+  return <View style={styles.handle} />;
+}
+
+const createStyles = defineStyles(({ colors }) => ({
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 5,
+    marginTop: spacing.md,
+    borderRadius: radii.round,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen },
+  fullHeight: { flex: 1 },
+  header: { gap: 2, minHeight: sizes.touchTarget, paddingTop: spacing.md },
+  title: { marginHorizontal: spacing.xxxl },
+  closeButton: { position: 'absolute', top: 2, right: -spacing.sm },
+}));

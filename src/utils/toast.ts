@@ -1,0 +1,28 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastTone = 'success' | 'error' | 'primary';
+
+interface ToastOptions {
+  message: string;
+  /** A second line under the message. */
+  description?: string;
+  tone?: ToastTone;
+  onPress?: () => void;
+}
+
+const VISIBILITY_MS: Record<ToastTone, number> = { success: 2500, primary: 4000, error: 6000 };
+
+export function showToast({ message, description, tone = 'success', onPress }: ToastOptions): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: tone,
+    text1: message,
+    text2: description,
+    visibilityTime: VISIBILITY_MS[tone],
+    onPress: () => {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}
