@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+
+export interface Connectivity {
+  /** Reports the current state and each change. Returns a function that unsubscribes. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+/** Online means that the API at `apiUrl` answers, so a captive portal counts as offline. */
+export function createDeviceConnectivity(apiUrl: string): Connectivity {
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/config`,
+    reachabilityTest: async (response) => response.status === 200,
+    useNativeReachability: false,
+  });
+
+  return {
+    // `isInternetReachable` is null until the first check completes.
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false)),
+  };
+}

@@ -1,0 +1,30 @@
+import { fetch } from 'expo/fetch';
+import { nativeApplicationVersion } from 'expo-application';
+import * as SecureStore from 'expo-secure-store';
+import { Platform } from 'react-native';
+
+import { expo as appConfig } from '../../app.json';
+import type { Services } from '.';
+import { unavailableBilling } from './billing';
+import { createDeviceConnectivity } from './connectivity';
+import { createEventStream } from './eventStream';
+import { devicePasskeys } from './passkeys';
+import { devicePush } from './push';
+import { createTokenStore } from './tokenStore';
+import { deviceUploads } from './uploads';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    appVersion: nativeApplicationVersion ?? appConfig.version,
+    storeUrl: Platform.OS === 'ios' ? appConfig.ios.appStoreUrl : appConfig.android.playStoreUrl,
+    httpAdapter: 'xhr',
+    billing: unavailableBilling,
+    connectivity: createDeviceConnectivity(apiUrl),
+    eventStream: createEventStream(fetch),
+    passkeys: devicePasskeys,
+    push: devicePush,
+    tokenStore: createTokenStore(SecureStore),
+    uploads: deviceUploads,
+  };
+}
