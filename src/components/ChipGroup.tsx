@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+// React Native's own ScrollView loses its gesture to an enclosing sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { spacing } from '@/themes';
 import { playSelectionHaptic } from '@/utils/haptics';

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { DailyStats } from '@/api/types';
 import { useFormatters } from '@/i18n';
+import { radii, sizes } from '@/themes';
 
 import { ChipGroup } from './ChipGroup';
-import { DailyChart } from './DailyChart';
+import { CHART_HEIGHT, DailyChart } from './DailyChart';
+import { Skeleton } from './Skeleton';
 
 const METRICS = ['clicks', 'conversions', 'earnings'] as const;
 
@@ -49,6 +51,15 @@ export function DailyStatsChart({
         onChange={setMetric}
       />
       <DailyChart label={labels[metric]} points={points} />
+    </>
+  );
+}
+
+export function DailyStatsChartSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="75%" height={sizes.chip} radius={radii.round} />
+      <Skeleton height={CHART_HEIGHT} radius={radii.card} />
     </>
   );
 }

@@ -38,6 +38,8 @@ export interface ListScreenProps<Item> extends ScreenProps {
   listHeader?: ReactNode;
   /** Content at the bottom of the panel, after the items. */
   listFooter?: ReactNode;
+  /** Hides the items and their states, leaving `listHeader` and `listFooter`. */
+  isListHidden?: boolean;
   emptyState: ReactNode;
   skeleton?: ReactNode;
   /** Refetches the screen's other queries on a pull; `query` is always refetched. */
@@ -52,6 +54,7 @@ export function ListScreen<Item>({
   layout = 'cards',
   listHeader,
   listFooter,
+  isListHidden = false,
   emptyState,
   skeleton = <ListSkeleton layout={layout} />,
   onRefresh,
@@ -60,7 +63,7 @@ export function ListScreen<Item>({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
-  const items = query.data ?? [];
+  const items = isListHidden ? [] : (query.data ?? []);
 
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -71,9 +74,11 @@ export function ListScreen<Item>({
       <View
         style={[styles.row, styles.afterItems, items.length > 0 ? styles.spaced : styles.firstRow]}
       >
-        <QueryContent query={query} skeleton={skeleton}>
-          {() => (items.length === 0 ? emptyState : null)}
-        </QueryContent>
+        {isListHidden ? null : (
+          <QueryContent query={query} skeleton={skeleton}>
+            {() => (items.length === 0 ? emptyState : null)}
+          </QueryContent>
+        )}
         {query.isFetchingNextPage ? (
           <ActivityIndicator aria-label={t('components.loading')} />
         ) : null}

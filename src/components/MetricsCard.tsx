@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 const MIN_COLUMN_FONT_SIZE = 14;
 const MIN_COLUMN_WIDTH_EM = 4.4;
-const MISSING_VALUE = '–';
+export const MISSING_VALUE = '–';
 
 export interface Metric {
   label: string;

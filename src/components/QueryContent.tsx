@@ -12,6 +12,8 @@ import { ListSkeleton } from './ListSkeleton';
 interface QueryContentProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  /** Replaces `query.refetch` as the action of Retry. */
+  onRetry?: () => unknown;
   children: (data: Data) => ReactNode;
 }
 
@@ -19,6 +21,7 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeleton = <ListSkeleton layout="grouped" />,
+  onRetry = query.refetch,
   children,
 }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function QueryContent<Data>({
     );
   }
 
-  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  if (query.error) return <ErrorState error={query.error} onRetry={onRetry} />;
 
   return (
     <View accessible aria-busy aria-label={t('components.loading')} style={styles.skeleton}>

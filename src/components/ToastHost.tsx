@@ -23,18 +23,26 @@ export function ToastHost(): ReactElement {
   return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
 }
 
-interface ToastCardProps extends ToastConfigParams<unknown> {
+interface ToastCardProps extends ToastConfigParams<{ icon?: IconName }> {
   tone: ToastTone;
   icon: IconName;
 }
 
-function ToastCard({ text1, text2, isVisible, onPress, tone, icon }: ToastCardProps): ReactElement {
+function ToastCard({
+  text1,
+  text2,
+  isVisible,
+  onPress,
+  props,
+  tone,
+  icon,
+}: ToastCardProps): ReactElement {
   const styles = useStyles(createStyles);
 
   // A dismissed toast stays mounted off screen, where a screen reader could still reach it.
   return (
     <Touchable role="status" aria-hidden={!isVisible} onPress={onPress} style={styles.card}>
-      <IconCircle icon={icon} tone={tone} size={32} />
+      <IconCircle icon={props.icon ?? icon} tone={tone} size={32} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{text1}</Text>
         {text2 ? (
