@@ -1,1 +1,36 @@
-//! The Vouchmint server.
+//! The Vouchmint server: the HTTP API, the background jobs and the operator commands.
+//!
+//! Dependencies point one way: routes, jobs and cli call services, and services use entities.
+
+pub mod auth;
+pub mod billing;
+pub mod blocking;
+pub mod cli;
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod entities;
+pub mod error;
+pub mod events;
+pub mod http;
+pub mod i18n;
+pub mod jobs;
+pub mod logging;
+pub mod mail;
+pub mod money;
+pub mod openapi;
+pub mod pagination;
+pub mod passkeys;
+pub mod payments;
+pub mod router;
+pub mod secret_key;
+pub mod server;
+pub mod state;
+pub mod storage;
+pub mod system;
+pub mod users;
+pub mod validation;
+
+pub use server::run_server;
+
+rust_i18n::i18n!("locales", fallback = "en");

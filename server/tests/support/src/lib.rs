@@ -1,1 +1,20 @@
-//! Test support.
+//! `TestApp`, its builders, and the fakes that the dev entry point shares with the tests.
+
+mod accounts;
+mod app;
+mod client;
+mod config;
+mod database;
+pub mod fakes;
+mod response;
+mod stream;
+mod wait;
+
+pub use accounts::{TestBrandOwner, TestUser};
+pub use app::TestApp;
+pub use client::ApiClient;
+pub use config::get_default_variable;
+pub use database::{TestDatabase, connect_to_server, create_database_if_absent};
+pub use response::{TestResponse, assert_json_includes};
+pub use stream::EventStream;
+pub use wait::wait_until;

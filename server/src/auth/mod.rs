@@ -1,0 +1,14 @@
+//! Sign-in by emailed code, sessions, and the extractors that authorize a request.
+
+mod attempts;
+mod code_mail;
+pub mod codes;
+pub mod dto;
+mod extractors;
+mod hashing;
+pub mod routes;
+pub mod sessions;
+
+pub use codes::delete_expired_codes;
+pub use extractors::{BrandOwner, CurrentUser, Promoter, SignInClient, get_bearer_token};
+pub use sessions::delete_expired_sessions;

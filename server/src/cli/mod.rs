@@ -1,0 +1,96 @@
+//! The commands of the `vouchmint` binary.
+
+use std::{io::Write, process::ExitCode, sync::Arc};
+
+use axum::Router;
+use clap::{Parser, Subcommand};
+
+use crate::{
+    billing::verifier::UnavailableReceiptVerifier,
+    clock::SystemClock,
+    config::Config,
+    events::flush_events,
+    logging::initialize_logging,
+    mail::SmtpMailer,
+    openapi,
+    payments::provider::ManualPaymentsProvider,
+    run_server,
+    state::{AppState, Dependencies},
+};
+
+#[derive(Parser)]
+#[command(name = "vouchmint", version, about)]
+pub struct Cli {
+    #[command(subcommand)]
+    command: Command,
+}
+
+#[derive(Subcommand)]
+enum Command {
+    /// Apply the migrations, then serve HTTP and run the jobs
+    Serve,
+    /// Print the OpenAPI document
+    Openapi,
+    #[command(flatten)]
+    Operator(OperatorCommand),
+}
+
+#[derive(Parser)]
+pub enum OperatorCommand {
+    /// Apply the migrations and exit
+    Migrate,
+}
+
+impl Cli {
+    pub async fn run(self) -> anyhow::Result<()> {
+        initialize_logging()?;
+        let mut output = std::io::stdout();
+        match self.command {
+            Command::Serve => run_server(create_production_state().await?, Router::new()).await,
+            Command::Openapi => Ok(writeln!(
+                output,
+                "{}",
+                openapi::create_document().to_pretty_json()?
+            )?),
+            Command::Operator(command) => {
+                let state = create_production_state().await?;
+                let result = command.run(&state, &mut output).await;
+                flush_events(&state).await;
+                result
+            }
+        }
+    }
+}
+
+impl OperatorCommand {
+    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+        match self {
+            Self::Migrate => {
+                migration::apply_migrations(&state.db).await?;
+                Ok(writeln!(output, "The schema is up to date.")?)
+            }
+        }
+    }
+}
+
+/// Prints an error, with its causes, as one line.
+pub fn report_result(result: anyhow::Result<()>) -> ExitCode {
+    match result {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn create_production_state() -> anyhow::Result<AppState> {
+    let config = Config::from_environment()?;
+    let dependencies = Dependencies {
+        clock: Arc::new(SystemClock),
+        mailer: Arc::new(SmtpMailer::new(&config)?),
+        payments: Arc::new(ManualPaymentsProvider),
+        receipt_verifier: Arc::new(UnavailableReceiptVerifier),
+    };
+    AppState::connect(config, dependencies).await
+}

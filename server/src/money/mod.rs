@@ -1,0 +1,9 @@
+//! Currencies and exact decimal amounts. No value in this module passes through a float.
+
+mod amount;
+mod currency;
+mod decimal_input;
+
+pub use amount::{Amount, MoneyResponse, validate_positive_amount};
+pub use currency::{Currency, UnsupportedCurrencyError};
+pub use decimal_input::{DecimalError, DecimalInput, MAX_INTEGER_DIGITS};

@@ -1,0 +1,25 @@
+//! Merges the routes of every feature.
+
+use axum::{Router, http::StatusCode};
+use utoipa_axum::router::OpenApiRouter;
+
+use crate::{error::ApiError, http::middleware::apply_layers, state::AppState};
+
+pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(crate::auth::routes::router())
+        .merge(crate::events::routes::router())
+        .merge(crate::passkeys::routes::router())
+        .merge(crate::system::routes::router())
+        .merge(crate::users::routes::router())
+}
+
+pub fn create_router(state: AppState, extra_routes: Router<AppState>) -> Router {
+    let router = Router::from(merge_feature_routers())
+        .merge(extra_routes)
+        .fallback(async || ApiError::not_found())
+        .method_not_allowed_fallback(async || {
+            ApiError::new(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed")
+        });
+    apply_layers(router, &state.config).with_state(state)
+}

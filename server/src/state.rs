@@ -1,0 +1,76 @@
+//! What every handler, job and operator command works with.
+
+use std::{ops::Deref, sync::Arc};
+
+use anyhow::Context;
+use object_store::ObjectStore;
+use sea_orm::DatabaseConnection;
+use tokio_util::sync::CancellationToken;
+
+use crate::{
+    billing::verifier::ReceiptVerifier, blocking::BlockingQueue, clock::Clock, config::Config,
+    database, events::Events, http::RateLimits, mail::Mailer, payments::provider::PaymentsProvider,
+    storage::open_storage,
+};
+
+const MAX_QUEUED_CODES: usize = 256;
+const MAX_QUEUED_IMAGES: usize = 16;
+
+/// The outside systems, which each entry point chooses.
+#[derive(Clone)]
+pub struct Dependencies {
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub payments: Arc<dyn PaymentsProvider>,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
+}
+
+#[derive(Clone)]
+pub struct AppState(Arc<AppStateInner>);
+
+pub struct AppStateInner {
+    pub config: Config,
+    pub db: DatabaseConnection,
+    pub storage: Box<dyn ObjectStore>,
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Arc<dyn Mailer>,
+    pub payments: Arc<dyn PaymentsProvider>,
+    pub receipt_verifier: Arc<dyn ReceiptVerifier>,
+    pub events: Events,
+    pub rate_limits: RateLimits,
+    pub code_queue: BlockingQueue,
+    pub image_queue: BlockingQueue,
+    /// Cancelled when the server starts to shut down. Requests in flight continue after that.
+    pub shutdown: CancellationToken,
+}
+
+impl AppState {
+    pub async fn connect(config: Config, dependencies: Dependencies) -> anyhow::Result<Self> {
+        let storage = open_storage(&config.storage_url).context("cannot open STORAGE_URL")?;
+        let db = database::connect(&config)
+            .await
+            .context("cannot connect to DATABASE_URL")?;
+        Ok(Self(Arc::new(AppStateInner {
+            storage,
+            clock: dependencies.clock,
+            mailer: dependencies.mailer,
+            payments: dependencies.payments,
+            receipt_verifier: dependencies.receipt_verifier,
+            events: Events::default(),
+            rate_limits: RateLimits::new(&config),
+            code_queue: BlockingQueue::new(MAX_QUEUED_CODES),
+            image_queue: BlockingQueue::new(MAX_QUEUED_IMAGES),
+            shutdown: CancellationToken::new(),
+            db,
+            config,
+        })))
+    }
+}
+
+impl Deref for AppState {
+    type Target = AppStateInner;
+
+    fn deref(&self) -> &AppStateInner {
+        &self.0
+    }
+}

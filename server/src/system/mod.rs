@@ -1,0 +1,3 @@
+//! Routes that describe the deployment itself.
+
+pub mod routes;
