@@ -5,8 +5,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 const LANGUAGES = ['en', 'es', 'fr', 'de', 'pt-BR', 'it', 'ja', 'zh-Hans'];
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-// CLDR names these regions, but ISO 3166-1 does not assign them.
-const NON_ISO_REGIONS = 'AC CP CQ DG EA EU EZ IC QO TA UN XA XB XK ZZ'.split(' ');
+// CLDR regions that ISO 3166-1 does not assign, other than XK (Kosovo), which devices report.
+const NON_ISO_REGIONS = 'AC CP CQ DG EA EU EZ IC QO TA UN XA XB ZZ'.split(' ');
 
 const currencyCodesUrl = new URL('../src/constants/currencyCodes.json', import.meta.url);
 const outputUrl = new URL('../src/i18n/cldrNames.json', import.meta.url);

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 
+import type { Campaign } from '@/api/types';
+
 import type { NumberFormatters } from './numberFormatters';
 
-export interface CommissionTerms {
-  commissionType: 'percent' | 'fixed';
-  commissionValue: string;
-  currency: string;
-  conversionEvent: 'signup' | 'sale' | 'install' | 'booking' | 'visit';
-}
+export type CommissionTerms = Pick<
+  Campaign,
+  'commissionType' | 'commissionValue' | 'currency' | 'conversionEvent'
+>;
 
 export interface CommissionFormatters {
   /** `12% of sale` or `$8.00 per signup`. */

@@ -1,3 +1,4 @@
+import type { Money } from '@/api/types';
 import { getCurrencyDecimals } from '@/constants/currencies';
 import { memoize } from '@/utils/memoize';
 import { roundMoney } from '@/utils/money';
@@ -7,6 +8,8 @@ import type { Language } from './languages';
 export interface NumberFormatters {
   /** Formats a decimal string in full, never abbreviated: `$1,234.50`. */
   formatMoney: (amount: string, currency: string) => string;
+  /** Lists amounts in different currencies, which are never summed: `$8.00 + €5.00`. */
+  formatMoneyList: (amounts: Money[]) => string;
   formatCount: (count: number) => string;
   /** Abbreviates counts of 10,000 and above: `11.2K`. */
   formatCompactCount: (count: number) => string;
@@ -50,6 +53,11 @@ export function createNumberFormatters(language: Language, locale: string): Numb
       new Intl.NumberFormat(locale, { style: 'percent', maximumFractionDigits }),
   );
 
+  function formatMoney(amount: string, currency: string): string {
+    // Hermes formats through a double, which preserves a rounded amount of up to 15 digits.
+    return getMoneyFormat(currency).format(Number(roundMoney(amount, currency)));
+  }
+
   function formatCompactCount(count: number): string {
     const unit = COMPACT_UNITS[language].find(([size]) => count >= size);
     if (!unit || count < MIN_COMPACT_COUNT) {
@@ -61,9 +69,9 @@ export function createNumberFormatters(language: Language, locale: string): Numb
   }
 
   return {
-    // Hermes formats through a double, which represents a rounded 14-digit amount without loss.
-    formatMoney: (amount, currency) =>
-      getMoneyFormat(currency).format(Number(roundMoney(amount, currency))),
+    formatMoney,
+    formatMoneyList: (amounts) =>
+      amounts.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + '),
     formatCount: (count) => numberFormat.format(count),
     formatCompactCount,
     formatPercent: (percent, maxDecimals = 2) =>

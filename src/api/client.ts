@@ -1,0 +1,95 @@
+// Imports nothing from React Native, so that Node scripts and tests can use it.
+import { create, isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
+
+import { ApiError } from './ApiError';
+import type { HttpMethod, RequestFunction } from './operations';
+import type { ErrorResponse } from './types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  /** The transport; axios chooses the platform's own by default. */
+  adapter?: AxiosRequestConfig['adapter'];
+  getToken?: () => string | null | undefined;
+  getLanguage?: () => string;
+  /** Called when the server answers 401 to the token that `getToken` still returns. */
+  onUnauthorized?: () => void;
+}
+
+export type ApiClient = { [Method in HttpMethod]: RequestFunction<Method> };
+
+interface UntypedOptions {
+  path?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+}
+
+function expandPath(template: string, parameters: Record<string, string> = {}): string {
+  return Object.entries(parameters).reduce(
+    (path, [name, value]) => path.replace(`{${name}}`, encodeURIComponent(value)),
+    template,
+  );
+}
+
+function toApiError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError {
+  const { response } = error;
+  // A proxy or a captive portal can answer with a body that is not the API's error format.
+  if (response?.data?.code && response.data.message) {
+    const { code, message, fields } = response.data;
+    return new ApiError('refusal', message, { status: response.status, code, fields });
+  }
+  return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', error.message);
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { baseUrl, adapter, getToken, getLanguage, onUnauthorized } = options;
+  const http = create({
+    baseURL: baseUrl,
+    adapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+
+  async function sendRequest(
+    method: HttpMethod,
+    template: string,
+    { path, query, body }: UntypedOptions = {},
+  ): Promise<unknown> {
+    const token = getToken?.();
+    try {
+      const response = await http.request<unknown>({
+        method,
+        url: expandPath(template, path),
+        params: query,
+        data: body,
+        headers: {
+          Authorization: token ? `Bearer ${token}` : undefined,
+          'Accept-Language': getLanguage?.(),
+        },
+      });
+      return response.status === 204 ? undefined : response.data;
+    } catch (error) {
+      if (!isAxiosError(error)) {
+        throw error;
+      }
+      // A late 401 for a previous session's token must not end the current session.
+      if (error.response?.status === 401 && token && token === getToken?.()) {
+        onUnauthorized?.();
+      }
+      throw toApiError(error);
+    }
+  }
+
+  function bindMethod<Method extends HttpMethod>(method: Method): RequestFunction<Method> {
+    return sendRequest.bind(undefined, method) as RequestFunction<Method>;
+  }
+
+  return {
+    get: bindMethod('get'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    patch: bindMethod('patch'),
+    delete: bindMethod('delete'),
+  };
+}
