@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useOwnBrandQuery } from '@/api/brands';
+import type { Brand } from '@/api/types';
+import { ActionRow } from '@/components/ActionRow';
+import { BrandLogo } from '@/components/BrandLogo';
+import { ListRow } from '@/components/ListRow';
+import { QueryContent } from '@/components/QueryContent';
+import { RowSection } from '@/components/RowSection';
+import { useRestorePlan } from '@/hooks/useRestorePlan';
+
+import { PlanRow } from './PlanRow';
+
+const LOGO_SIZE = 36;
+
+function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { restorePlan, isRestoring } = useRestorePlan();
+
+  return (
+    <RowSection label={t('profile.brand.label')}>
+      <ListRow
+        icon={brand ? undefined : 'storefront-outline'}
+        leading={
+          brand && (
+            <BrandLogo
+              name={brand.name}
+              logoUrl={brand.logoUrl}
+              category={brand.category}
+              size={LOGO_SIZE}
+            />
+          )
+        }
+        title={brand?.name ?? t('profile.brand.setUp')}
+        subtitle={t('profile.brand.summary')}
+        onPress={() => navigation.navigate('EditBrand')}
+      />
+      {brand && <PlanRow brand={brand} />}
+      {brand && (
+        <ActionRow
+          icon="restore"
+          title={t('profile.plan.restore')}
+          isLoading={isRestoring}
+          onPress={restorePlan}
+        />
+      )}
+    </RowSection>
+  );
+}
+
+export function BrandSection(): ReactElement {
+  const brandQuery = useOwnBrandQuery();
+
+  return <QueryContent query={brandQuery}>{(brand) => <BrandRows brand={brand} />}</QueryContent>;
+}
