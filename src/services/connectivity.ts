@@ -7,15 +7,15 @@ export interface Connectivity {
 
 /** Online means that the API at `apiUrl` answers, so a captive portal counts as offline. */
 export function createDeviceConnectivity(apiUrl: string): Connectivity {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/config`,
-    reachabilityTest: async (response) => response.status === 200,
-    useNativeReachability: false,
-  });
-
   return {
-    // `isInternetReachable` is null until the first check completes.
-    subscribe: (listener) =>
-      NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false)),
+    subscribe: (listener) => {
+      NetInfo.configure({
+        reachabilityUrl: `${apiUrl}/config`,
+        reachabilityTest: async (response) => response.status === 200,
+        useNativeReachability: false,
+      });
+      // `isInternetReachable` is null until the first check completes.
+      return NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false));
+    },
   };
 }

@@ -1,6 +1,6 @@
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-export type PickedImage = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'mimeType'>;
+export type PickedImage = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'fileSize' | 'mimeType'>;
 
 export interface Uploads {
   /** Converts `image` into a value that `FormData.append` sends as a file. */

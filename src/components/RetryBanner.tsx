@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError } from '@/api/ApiError';
+import { getErrorMessage } from '@/api/errorMessages';
+
+import { Banner } from './Banner';
+
+interface RetryBannerProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** True when no answer arrived, so that the same request may succeed if it is sent again. */
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refusal';
+}
+
+/** Offers Retry for a connection error, and renders nothing for any other `error`. */
+export function RetryBanner({ error, onRetry }: RetryBannerProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isConnectionError(error)) return null;
+
+  return (
+    <Banner
+      tone="error"
+      message={getErrorMessage(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
