@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 // React Native's own ScrollView loses its gesture to an enclosing sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -34,6 +34,16 @@ export function ChipGroup<Value>({
   layout = 'scroll',
   isDisabled,
 }: ChipGroupProps<Value>): ReactElement {
+  const windowWidth = useWindowDimensions().width;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [chipCenters, setChipCenters] = useState<Record<string, number>>({});
+  const selectedCenter = chipCenters[String(value)];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, styles[layout]]}>
       {options.map((option) => (
@@ -43,6 +53,12 @@ export function ChipGroup<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           isDisabled={isDisabled}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipCenters((centers) => ({
+              ...centers,
+              [String(option.value)]: layout.x + layout.width / 2,
+            }))
+          }
           onPress={() => {
             playSelectionHaptic();
             onChange(option.value);
@@ -56,6 +72,7 @@ export function ChipGroup<Value>({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -1,32 +1,38 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DailyStats } from '@/api/types';
 import { useFormatters } from '@/i18n';
-import { radii, sizes } from '@/themes';
+import { radii, sizes, spacing } from '@/themes';
 
 import { ChipGroup } from './ChipGroup';
 import { CHART_HEIGHT, DailyChart } from './DailyChart';
+import { SelectButton } from './SelectButton';
 import { Skeleton } from './Skeleton';
 
 const METRICS = ['clicks', 'conversions', 'earnings'] as const;
+type ChartMetric = (typeof METRICS)[number];
 
 interface DailyStatsChartProps {
   days: readonly DailyStats[];
   currency: string;
   /** Replaces "Earnings", which is a cost from the brand's side. */
   earningsLabel?: string;
+  /** A control that shares the metric's line, where a `SelectButton` then replaces the chips. */
+  trailing?: ReactNode;
 }
 
-/** The daily chart of a link or a campaign, with chips that choose its metric. */
+/** The daily chart of a link or a campaign, with a choice of metric. */
 export function DailyStatsChart({
   days,
   currency,
   earningsLabel,
+  trailing,
 }: DailyStatsChartProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const [metric, setMetric] = useState<(typeof METRICS)[number]>('clicks');
+  const [metric, setMetric] = useState<ChartMetric>('clicks');
 
   const labels = {
     clicks: t('components.metrics.clicks'),
@@ -41,15 +47,23 @@ export function DailyStatsChart({
         ? formatMoney(stats.earnings, currency)
         : t(`components.counts.${metric}`, { count: stats[metric] }),
   }));
+  const metricSelection = {
+    label: t('components.chart.metric'),
+    options: METRICS.map((value) => ({ value, label: labels[value] })),
+    value: metric,
+    onChange: (value: ChartMetric): void => setMetric(value),
+  };
 
   return (
     <>
-      <ChipGroup
-        label={t('components.chart.metric')}
-        options={METRICS.map((value) => ({ value, label: labels[value] }))}
-        value={metric}
-        onChange={setMetric}
-      />
+      {trailing ? (
+        <View style={styles.controls}>
+          <SelectButton {...metricSelection} variant="section" />
+          {trailing}
+        </View>
+      ) : (
+        <ChipGroup {...metricSelection} />
+      )}
       <DailyChart label={labels[metric]} points={points} />
     </>
   );
@@ -63,3 +77,13 @@ export function DailyStatsChartSkeleton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, useTheme } from '@/themes';
 
@@ -17,6 +17,7 @@ interface FilterChipProps {
   isSelected: boolean;
   isDisabled?: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 export function FilterChip({
@@ -25,6 +26,7 @@ export function FilterChip({
   isSelected,
   isDisabled = false,
   onPress,
+  onLayout,
 }: FilterChipProps): ReactElement {
   const { colors } = useTheme();
   const controlColor = useControlColor();
@@ -37,6 +39,7 @@ export function FilterChip({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       style={[styles.touchTarget, isDisabled && styles.disabled]}
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : controlColor }]}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateUserMutation } from '@/api/account';
+import { useUpdateMeMutation } from '@/api/account';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 
 interface PromoterRoleSheetProps {
@@ -16,7 +16,7 @@ export function PromoterRoleSheet({
   ...sheetProps
 }: PromoterRoleSheetProps): ReactElement {
   const { t } = useTranslation();
-  const updateUserMutation = useUpdateUserMutation();
+  const updateMeMutation = useUpdateMeMutation();
 
   return (
     <ConfirmSheet
@@ -24,11 +24,11 @@ export function PromoterRoleSheet({
       title={t('campaignDetail.promoterRole.title')}
       message={t('campaignDetail.promoterRole.message')}
       confirmLabel={t('campaignDetail.promoterRole.confirm')}
-      isLoading={updateUserMutation.isPending}
-      error={updateUserMutation.error}
+      isLoading={updateMeMutation.isPending}
+      error={updateMeMutation.error}
       requiresConnection
       onConfirm={() =>
-        updateUserMutation.mutate({ roles: ['promoter', 'brand'] }, { onSuccess: onRoleAdded })
+        updateMeMutation.mutate({ roles: ['promoter', 'brand'] }, { onSuccess: onRoleAdded })
       }
     />
   );
