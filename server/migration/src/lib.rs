@@ -15,7 +15,15 @@ macro_rules! include_migration {
 }
 
 /// Append to this list. A migration that has been deployed is never edited.
-pub const MIGRATIONS: &[SqlMigration] = &[include_migration!("m0001_accounts")];
+pub const MIGRATIONS: &[SqlMigration] = &[
+    include_migration!("m0001_accounts"),
+    include_migration!("m0002_brands"),
+    include_migration!("m0003_campaigns"),
+    include_migration!("m0004_clicks"),
+    include_migration!("m0005_payments"),
+    include_migration!("m0006_ledger"),
+    include_migration!("m0007_notifications"),
+];
 
 #[derive(Clone, Copy)]
 pub struct SqlMigration {

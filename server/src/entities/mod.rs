@@ -1,8 +1,37 @@
 //! SeaORM entities, one module a table.
 
+pub mod billing_receipt;
+pub mod brand;
+pub mod brand_balance;
+pub mod campaign;
+pub mod campaign_budget_month;
+pub mod campaign_click_total;
+pub mod campaign_commission_total;
+pub mod campaign_daily_click;
+pub mod campaign_daily_conversion;
+pub mod campaign_payment_record;
+pub mod campaign_term;
+pub mod category;
+pub mod channel;
+pub mod click;
+pub mod conversion;
 pub mod email_code;
 pub mod email_code_attempt;
+pub mod funding;
+pub mod funding_refund;
+pub mod ledger_entry;
+pub mod link;
+pub mod link_click_total;
+pub mod link_commission_total;
+pub mod link_daily_click;
+pub mod link_daily_conversion;
+pub mod notification;
 pub mod passkey;
 pub mod passkey_challenge;
+pub mod payout_batch;
+pub mod postback_log_entry;
+pub mod promoter_balance;
+pub mod sale_refund;
 pub mod session;
 pub mod user;
+pub mod withdrawal;
