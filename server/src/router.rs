@@ -8,10 +8,24 @@ use crate::{error::ApiError, http::middleware::apply_layers, state::AppState};
 pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::auth::routes::router())
+        .merge(crate::billing::routes::router())
+        .merge(crate::brands::routes::router())
+        .merge(crate::campaigns::routes::router())
+        .merge(crate::conversions::routes::router())
+        .merge(crate::deletion::routes::router())
         .merge(crate::events::routes::router())
+        .merge(crate::fundings::routes::router())
+        .merge(crate::links::routes::router())
+        .merge(crate::notifications::routes::router())
         .merge(crate::passkeys::routes::router())
+        .merge(crate::postbacks::routes::router())
+        .merge(crate::sales::routes::router())
+        .merge(crate::setup::routes::router())
+        .merge(crate::statements::routes::router())
+        .merge(crate::statistics::routes::router())
         .merge(crate::system::routes::router())
         .merge(crate::users::routes::router())
+        .merge(crate::withdrawals::routes::router())
 }
 
 pub fn create_router(state: AppState, extra_routes: Router<AppState>) -> Router {

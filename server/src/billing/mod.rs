@@ -1,1 +1,3 @@
+pub mod dto;
+pub mod routes;
 pub mod verifier;

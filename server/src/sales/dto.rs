@@ -1,0 +1,35 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::money::{Amount, Currency, DecimalInput};
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PreviewSaleRequest {
+    /// In any letter case. A refusal names it in `fields`.
+    pub link_code: String,
+    /// Required for a percent commission.
+    pub sale_amount: Option<DecimalInput>,
+}
+
+#[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct RecordSaleRequest {
+    /// Idempotency key: a repeat returns the first sale.
+    pub request_id: Uuid,
+    pub link_code: String,
+    pub sale_amount: Option<DecimalInput>,
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct SalePreviewResponse {
+    pub link_code: String,
+    #[schema(required)]
+    pub promoter_name: Option<String>,
+    #[schema(required)]
+    pub sale_amount: Option<Amount>,
+    pub commission: Amount,
+    pub currency: Currency,
+}
