@@ -1,0 +1,3 @@
+export { renderApp } from './renderApp';
+export { createTestServer, type TestServer } from './testServer';
+export { createTestServices } from './testServices';
