@@ -26,6 +26,7 @@ export function useOwnConversionsQuery(
 export function useCampaignConversionsQuery(
   campaignId: string,
   status?: ConversionStatus,
+  { enabled = true } = {},
 ): ListQuery<Conversion> {
   const client = useApiClient();
   const path = { id: campaignId };
@@ -33,6 +34,7 @@ export function useCampaignConversionsQuery(
     queryKey: ['conversions', 'campaign', campaignId, { status }],
     fetchPage: (cursor) =>
       client.get('/campaigns/{id}/conversions', { path, query: { status, cursor } }),
+    enabled,
   });
 }
 

@@ -18,6 +18,7 @@ export type ListQuery<Item> = UseInfiniteQueryResult<Item[]>;
 interface ListQueryOptions<Item> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>;
+  enabled?: boolean;
   /** Keeps the previous key's items on screen while those of `queryKey` load. */
   keepsPreviousItems?: boolean;
 }
@@ -35,6 +36,7 @@ export function useListQuery<Item>(options: ListQueryOptions<Item>): ListQuery<I
   return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | undefined>({
     queryKey: options.queryKey,
     queryFn: ({ pageParam }) => options.fetchPage(pageParam),
+    enabled: options.enabled,
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,

@@ -19,12 +19,16 @@ export function useSetupQuery(campaignId: string): UseQueryResult<Setup> {
   });
 }
 
-export function usePostbacksQuery(campaignId: string): ListQuery<PostbackLogEntry> {
+export function usePostbacksQuery(
+  campaignId: string,
+  { enabled = true } = {},
+): ListQuery<PostbackLogEntry> {
   const client = useApiClient();
   return useListQuery({
     queryKey: ['campaigns', 'postbacks', campaignId],
     fetchPage: (cursor) =>
       client.get('/campaigns/{id}/postbacks', { path: { id: campaignId }, query: { cursor } }),
+    enabled,
   });
 }
 

@@ -29,6 +29,7 @@ export function useCampaignStatsQuery(
 export function useCampaignPromotersQuery(
   campaignId: string,
   sort: PromoterSort,
+  { enabled = true } = {},
 ): ListQuery<PromoterStats> {
   const client = useApiClient();
   return useListQuery({
@@ -38,6 +39,7 @@ export function useCampaignPromotersQuery(
         path: { id: campaignId },
         query: { sort, cursor },
       }),
+    enabled,
     keepsPreviousItems: true,
   });
 }
