@@ -1,13 +1,14 @@
 use axum::extract::State;
-use utoipa_axum::router::OpenApiRouter;
-use utoipa_axum::routes;
+use utoipa_axum::{router::OpenApiRouter, routes};
 
-use super::dto::SubmitReceiptRequest;
-use crate::auth::BrandOwner;
-use crate::brands::dto::BrandResponse;
-use crate::error::{ApiError, ApiResult};
-use crate::http::Json;
-use crate::state::AppState;
+use super::{dto::SubmitReceiptRequest, service};
+use crate::{
+    auth::CurrentUser,
+    brands::dto::BrandResponse,
+    error::{ApiError, ApiResult},
+    http::Json,
+    state::AppState,
+};
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(submit_receipt))
@@ -21,9 +22,14 @@ pub fn router() -> OpenApiRouter<AppState> {
     responses((status = OK, body = BrandResponse)),
 )]
 async fn submit_receipt(
-    State(_state): State<AppState>,
-    _caller: BrandOwner,
-    Json(_request): Json<SubmitReceiptRequest>,
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Json(request): Json<SubmitReceiptRequest>,
 ) -> ApiResult<Json<BrandResponse>> {
-    Err(ApiError::not_found())
+    // Not `BrandOwner`: campaigns keep running, and renewing, while their owner is only a promoter.
+    let brand_id = user
+        .brand_id
+        .ok_or_else(|| ApiError::forbidden("brand_required"))?;
+    let brand = service::submit_receipt(&state, brand_id, &request.receipt).await?;
+    Ok(Json(BrandResponse::new(&state.config, brand)))
 }

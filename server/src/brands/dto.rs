@@ -3,7 +3,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::entities::brand::PlanStatus;
+use super::logo::build_logo_url;
+use crate::billing::get_grace_end;
+use crate::config::Config;
+use crate::entities::brand::{self, PlanStatus};
 use crate::entities::category::Category;
 use crate::http::deserialize_nullable;
 
@@ -68,4 +71,33 @@ pub struct PublicBrandResponse {
 pub struct UploadLogoRequest {
     #[schema(value_type = String, format = Binary)]
     pub file: Vec<u8>,
+}
+
+impl BrandResponse {
+    pub fn new(config: &Config, brand: brand::Model) -> Self {
+        Self {
+            plan_grace_ends_at: get_grace_end(&brand),
+            id: brand.id,
+            owner_id: brand.owner_id,
+            name: brand.name,
+            website: brand.website,
+            category: brand.category,
+            logo_url: brand.logo_name.map(|name| build_logo_url(config, &name)),
+            plan_status: brand.plan_status,
+            plan_id: brand.plan_id,
+            plan_renews_at: brand.plan_renews_at,
+        }
+    }
+}
+
+impl PublicBrandResponse {
+    pub fn new(config: &Config, brand: brand::Model) -> Self {
+        Self {
+            id: brand.id,
+            name: brand.name,
+            website: brand.website,
+            category: brand.category,
+            logo_url: brand.logo_name.map(|name| build_logo_url(config, &name)),
+        }
+    }
 }

@@ -1,5 +1,7 @@
 //! The commands of the `vouchmint` binary.
 
+mod plan;
+
 use std::{io::Write, process::ExitCode, sync::Arc};
 
 use axum::Router;
@@ -37,8 +39,9 @@ enum Command {
 
 #[derive(Parser)]
 pub enum OperatorCommand {
-    /// Apply the migrations and exit
-    Migrate,
+    /// Manage brands' plans
+    #[command(subcommand)]
+    Plan(plan::PlanCommand),
 }
 
 impl Cli {
@@ -65,10 +68,7 @@ impl Cli {
 impl OperatorCommand {
     pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
         match self {
-            Self::Migrate => {
-                migration::apply_migrations(&state.db).await?;
-                Ok(writeln!(output, "The schema is up to date.")?)
-            }
+            Self::Plan(command) => command.run(state, output).await,
         }
     }
 }

@@ -30,6 +30,7 @@ macro_rules! define_job {
 /// `run_all_jobs` follows this order, so a job comes after those whose results it reads.
 #[rustfmt::skip]
 const JOBS: &[Job] = &[
+    define_job!(crate::billing::update_overdue_plans, Duration::from_secs(5)),
     define_job!(crate::auth::delete_expired_codes, Duration::from_mins(10)),
     define_job!(crate::auth::delete_expired_sessions, Duration::from_hours(1)),
     define_job!(crate::passkeys::delete_expired_challenges, Duration::from_mins(10)),

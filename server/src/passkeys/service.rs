@@ -22,7 +22,7 @@ use crate::{
     events::Topic,
     pagination::{Page, PageQuery, fetch_page},
     state::AppState,
-    users::service::get_user,
+    users::service::{get_user, lock_user_for_share},
     validation::validate_text,
 };
 
@@ -73,12 +73,15 @@ pub async fn finish_registration(
         created_at: Set(state.clock.now()),
         last_used_at: Set(None),
     };
-    let passkey = match new_passkey.insert(&state.db).await {
+    let transaction = state.db.begin().await?;
+    lock_user_for_share(&transaction, user_id).await?;
+    let passkey = match new_passkey.insert(&transaction).await {
         Err(error) if is_unique_violation(&error) => {
             return Err(ApiError::conflict("passkey_exists"));
         }
         result => result?,
     };
+    transaction.commit().await?;
     state.events.publish(user_id, Topic::Account);
     Ok(passkey)
 }

@@ -2,8 +2,8 @@ use std::ops::RangeInclusive;
 
 use chrono::{DateTime, Utc};
 use sea_orm::{
-    ActiveModelTrait, ActiveValue::Set, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter,
-    sea_query::OnConflict,
+    ActiveModelTrait, ActiveValue::Set, ColumnTrait, ConnectionTrait, DatabaseTransaction,
+    EntityTrait, QueryFilter, QuerySelect, Select, sea_query::OnConflict,
 };
 use uuid::Uuid;
 
@@ -26,11 +26,26 @@ const KOSOVO_COUNTRY_CODE: &str = "XK";
 
 /// Returns an account that has not been deleted.
 pub async fn get_user(db: &impl ConnectionTrait, user_id: Uuid) -> ApiResult<user::Model> {
-    user::Entity::find_by_id(user_id)
-        .filter(user::Column::DeletedAt.is_null())
+    select_user(user_id)
         .one(db)
         .await?
         .ok_or_else(ApiError::unauthorized)
+}
+
+/// Like `get_user`, and keeps the account from being deleted until the transaction ends.
+pub async fn lock_user_for_share(
+    transaction: &DatabaseTransaction,
+    user_id: Uuid,
+) -> ApiResult<user::Model> {
+    select_user(user_id)
+        .lock_shared()
+        .one(transaction)
+        .await?
+        .ok_or_else(ApiError::unauthorized)
+}
+
+fn select_user(user_id: Uuid) -> Select<user::Entity> {
+    user::Entity::find_by_id(user_id).filter(user::Column::DeletedAt.is_null())
 }
 
 /// `email` must be in the form that `validate_email` returns.
