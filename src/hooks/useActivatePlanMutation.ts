@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { useSubmitReceiptMutation } from '@/api/brands';
 import type { BillingResult } from '@/services';
+import { showToast } from '@/utils/toast';
 
 /** `lapsed` is a valid receipt whose period has ended. */
 export type PlanActivationResult =
@@ -15,6 +17,7 @@ export function useActivatePlanMutation(): UseMutationResult<
   Error,
   BillingOperation
 > {
+  const { t } = useTranslation();
   const receiptMutation = useSubmitReceiptMutation();
 
   return useMutation({
@@ -25,6 +28,9 @@ export function useActivatePlanMutation(): UseMutationResult<
 
       const brand = await receiptMutation.mutateAsync({ receipt: result.receipt });
       return brand.planStatus === 'active' ? 'activated' : 'lapsed';
+    },
+    onSuccess: (result) => {
+      if (result === 'activated') showToast({ message: t('paywall.activated') });
     },
   });
 }

@@ -18,9 +18,7 @@ export function useRestorePlan(): PlanRestoration {
   const mutation = useActivatePlanMutation();
 
   const showResult = (result: PlanActivationResult): void => {
-    if (result === 'activated') {
-      showToast({ message: t('paywall.active.title') });
-    } else if (result !== 'cancelled') {
+    if (result !== 'activated' && result !== 'cancelled') {
       showToast({ message: t(`paywall.results.${result}`), tone: 'error' });
     }
   };

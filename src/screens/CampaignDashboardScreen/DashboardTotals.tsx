@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CampaignStats } from '@/api/types';
+import { HeaderFigure } from '@/components/HeaderFigure';
+import { MISSING_VALUE } from '@/components/MetricsCard';
+import { MoneyText } from '@/components/MoneyText';
+import { Text } from '@/components/Text';
+import { TrafficMetrics } from '@/components/TrafficMetrics';
+import { useFormatters } from '@/i18n';
+import { spacing } from '@/themes';
+
+interface DashboardTotalsProps {
+  stats: CampaignStats | undefined;
+  isLoading: boolean;
+}
+
+export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const owed = stats ? formatMoney(stats.totals.commissionOwed, stats.currency) : MISSING_VALUE;
+
+  return (
+    <>
+      <HeaderFigure
+        label={t('campaigns.commissionOwed')}
+        value={isLoading ? undefined : owed}
+        trailing={
+          stats && (
+            <View accessible style={styles.paid}>
+              <Text variant="caption" color="onSurfaceVariant">
+                {t('campaigns.paid')}
+              </Text>
+              <MoneyText amount={stats.totals.commissionPaid} currency={stats.currency} />
+            </View>
+          )
+        }
+      />
+      <TrafficMetrics totals={stats?.totals} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  paid: { alignItems: 'flex-end', marginLeft: 'auto', marginBottom: spacing.xs },
+});

@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCampaignConversionsQuery } from '@/api/conversions';
+import type { Conversion, ConversionStatus } from '@/api/types';
+import { EmptyState } from '@/components/EmptyState';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SelectButton } from '@/components/SelectButton';
+
+import type { SectionContext, SectionList } from '../sections';
+
+const STATUSES: ConversionStatus[] = ['pending', 'approved', 'paid', 'rejected'];
+
+export function useConversionsSection(
+  { campaignId, section }: SectionContext,
+  renderConversion: (conversion: Conversion) => ReactElement,
+): SectionList<Conversion> {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<ConversionStatus>();
+  const query = useCampaignConversionsQuery(campaignId, status, {
+    enabled: section === 'conversions',
+  });
+
+  const statusOptions = [
+    { value: undefined, label: t('dashboard.conversions.anyStatus') },
+    ...STATUSES.map((value) => ({ value, label: t(`conversions.states.${value}`) })),
+  ];
+
+  return {
+    query,
+    renderItem: renderConversion,
+    listHeader: (
+      <SectionHeader
+        title={t('dashboard.sections.conversions')}
+        trailing={
+          <SelectButton
+            label={t('dashboard.conversions.filter')}
+            options={statusOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+      />
+    ),
+    emptyState: status ? (
+      <EmptyState
+        icon="filter-variant"
+        title={t('dashboard.conversions.noMatches')}
+        action={{ label: t('dashboard.conversions.showAll'), onPress: () => setStatus(undefined) }}
+      />
+    ) : (
+      <EmptyState
+        icon="cart-check"
+        title={t('dashboard.conversions.emptyTitle')}
+        message={t('dashboard.conversions.emptyMessage')}
+      />
+    ),
+  };
+}
