@@ -8,10 +8,9 @@ import { useFormatters } from '@/i18n';
 import { type ColorName, spacing, type Tone } from '@/themes';
 import { isPositiveAmount } from '@/utils/money';
 
+import { DetailRow } from './DetailRow';
 import type { IconName } from './Icon';
-import { IconCircle } from './IconCircle';
 import { MoneyText } from './MoneyText';
-import { Text } from './Text';
 
 type ConversionState = Conversion['status'] | 'awaitingFunds' | 'voided';
 
@@ -73,32 +72,23 @@ export function ConversionRow({
   const detailLines = subject ? [saleLine, stateLine] : [joinParts([stateLine, saleLine])];
 
   return (
-    <View style={styles.container}>
-      <View accessible style={styles.row}>
-        <IconCircle icon={icon} tone={tone} />
-        <View style={styles.body}>
-          <View style={styles.titleLine}>
-            <Text variant="row" numberOfLines={2} style={styles.title}>
-              {subject || stateLabel}
-            </Text>
-            <MoneyText
-              amount={conversion.commission}
-              currency={currency}
-              color={amountColor}
-              style={(state === 'rejected' || state === 'voided') && styles.cancelledAmount}
-            />
-          </View>
-          {[...detailLines, getCancellationReason(conversion, t)].map((line, index) =>
-            line ? (
-              <Text key={index} variant="caption" color="onSurfaceVariant">
-                {line}
-              </Text>
-            ) : null,
-          )}
-        </View>
-      </View>
-      {actions}
-    </View>
+    <>
+      <DetailRow
+        icon={icon}
+        tone={tone}
+        title={subject || stateLabel}
+        details={[...detailLines, getCancellationReason(conversion, t)]}
+        trailing={
+          <MoneyText
+            amount={conversion.commission}
+            currency={currency}
+            color={amountColor}
+            style={(state === 'rejected' || state === 'voided') && styles.cancelledAmount}
+          />
+        }
+      />
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
+    </>
   );
 }
 
@@ -124,10 +114,6 @@ function joinParts(parts: (string | false | null | undefined)[]): string {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, paddingHorizontal: spacing.card, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  body: { flex: 1 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  actions: { paddingHorizontal: spacing.card, paddingBottom: spacing.card },
   cancelledAmount: { textDecorationLine: 'line-through' },
 });

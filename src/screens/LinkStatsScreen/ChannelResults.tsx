@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LinkStats } from '@/api/types';
-import { ListRow } from '@/components/ListRow';
+import { DetailRow } from '@/components/DetailRow';
 import { MoneyText } from '@/components/MoneyText';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -19,16 +19,17 @@ export function ChannelResults({ stats }: { stats: LinkStats }): ReactElement | 
       <SectionHeader title={t('linkStats.channels')} />
       <RowGroup>
         {stats.channels.map(({ channel, clicks, conversions, earnings }) => (
-          <ListRow
+          <DetailRow
             key={channel}
-            accessible
             icon={CHANNEL_ICONS[channel]}
             title={t(`channels.${channel}`)}
-            subtitle={[
-              // A sale by code has no click.
-              ...(channel === 'code' ? [] : [t('components.counts.clicks', { count: clicks })]),
-              t('components.counts.conversions', { count: conversions }),
-            ].join(' · ')}
+            details={[
+              [
+                // A sale by code has no click.
+                ...(channel === 'code' ? [] : [t('components.counts.clicks', { count: clicks })]),
+                t('components.counts.conversions', { count: conversions }),
+              ].join(' · '),
+            ]}
             trailing={<MoneyText amount={earnings} currency={stats.currency} />}
           />
         ))}
