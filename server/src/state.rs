@@ -5,12 +5,13 @@ use std::{ops::Deref, sync::Arc};
 use anyhow::Context;
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
+use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
 use crate::{
     billing::verifier::ReceiptVerifier, blocking::BlockingQueue, clock::Clock, config::Config,
-    database, events::Events, http::RateLimits, mail::Mailer, payments::provider::PaymentsProvider,
-    storage::open_storage,
+    database, events::Events, http::RateLimits, mail::Mailer, payments::PaymentsProvider,
+    storage::open_storage, withdrawals::service::create_withdrawal_permits,
 };
 
 const MAX_QUEUED_CODES: usize = 256;
@@ -38,6 +39,7 @@ pub struct AppStateInner {
     pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub events: Events,
     pub rate_limits: RateLimits,
+    pub withdrawal_permits: Semaphore,
     pub code_queue: BlockingQueue,
     pub image_queue: BlockingQueue,
     /// Cancelled when the server starts to shut down. Requests in flight continue after that.
@@ -58,6 +60,7 @@ impl AppState {
             receipt_verifier: dependencies.receipt_verifier,
             events: Events::default(),
             rate_limits: RateLimits::new(&config),
+            withdrawal_permits: create_withdrawal_permits(&config),
             code_queue: BlockingQueue::new(MAX_QUEUED_CODES),
             image_queue: BlockingQueue::new(MAX_QUEUED_IMAGES),
             shutdown: CancellationToken::new(),

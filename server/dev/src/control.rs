@@ -12,7 +12,7 @@ use axum::{
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use serde_json::{Value, json};
-use test_support::fakes::{FakeClock, FakeMailer};
+use test_support::fakes::{FakeClock, FakeMailer, FakePaymentsProvider, PayoutMode};
 use vouchmint::{
     error::{ApiError, ApiResult},
     http::{Json, Query},
@@ -21,10 +21,18 @@ use vouchmint::{
     validation::validate_email,
 };
 
-pub fn create_router(clock: Arc<FakeClock>, mailer: Arc<FakeMailer>) -> Router<AppState> {
+pub fn create_router(
+    clock: Arc<FakeClock>,
+    mailer: Arc<FakeMailer>,
+    payments: Arc<FakePaymentsProvider>,
+) -> Router<AppState> {
     Router::new()
         .route("/dev/code", get(get_code).layer(Extension(mailer)))
         .route("/dev/clock", put(set_clock).layer(Extension(clock)))
+        .route(
+            "/dev/payouts",
+            put(set_payout_mode).layer(Extension(payments)),
+        )
         .route("/dev/jobs", post(run_jobs))
         .route_layer(map_request(require_loopback_peer))
 }
@@ -67,6 +75,19 @@ async fn set_clock(
     Json(request): Json<SetClockRequest>,
 ) -> StatusCode {
     clock.run_from(request.now.unwrap_or_else(Utc::now));
+    StatusCode::NO_CONTENT
+}
+
+#[derive(Deserialize)]
+struct SetPayoutModeRequest {
+    mode: PayoutMode,
+}
+
+async fn set_payout_mode(
+    Extension(payments): Extension<Arc<FakePaymentsProvider>>,
+    Json(request): Json<SetPayoutModeRequest>,
+) -> StatusCode {
+    payments.set_payout_mode(request.mode);
     StatusCode::NO_CONTENT
 }
 

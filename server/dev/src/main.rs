@@ -1,5 +1,6 @@
 //! The development entry point: the real server with fake mail, billing and payments.
 
+mod checkout;
 mod control;
 
 use std::{path::Path, process::ExitCode, sync::Arc};
@@ -7,7 +8,7 @@ use std::{path::Path, process::ExitCode, sync::Arc};
 use anyhow::Context;
 use test_support::{
     connect_to_server, create_database_if_absent,
-    fakes::{FakeClock, FakeMailer, FakeReceiptVerifier},
+    fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier},
     get_default_variable,
 };
 use url::Url;
@@ -35,14 +36,16 @@ async fn run_dev_server() -> anyhow::Result<()> {
 
     let clock = Arc::new(FakeClock::default());
     let mailer = Arc::new(FakeMailer::default());
+    let payments = Arc::new(FakePaymentsProvider::new(config.public_url.clone()));
     let dependencies = Dependencies {
         clock: clock.clone(),
         mailer: mailer.clone(),
-        payments: Arc::new(vouchmint::payments::provider::ManualPaymentsProvider),
+        payments: payments.clone(),
         receipt_verifier: Arc::new(FakeReceiptVerifier::new(clock.clone())),
     };
     let state = AppState::connect(config, dependencies).await?;
-    run_server(state, control::create_router(clock, mailer)).await
+    let control_routes = control::create_router(clock, mailer, payments);
+    run_server(state, control_routes.merge(checkout::create_router())).await
 }
 
 fn get_variable(name: &str) -> Option<String> {

@@ -1,5 +1,7 @@
 //! The commands of the `vouchmint` binary.
 
+mod funding;
+mod payout;
 mod plan;
 
 use std::{io::Write, process::ExitCode, sync::Arc};
@@ -15,7 +17,7 @@ use crate::{
     logging::initialize_logging,
     mail::SmtpMailer,
     openapi,
-    payments::provider::ManualPaymentsProvider,
+    payments::ManualPaymentsProvider,
     run_server,
     state::{AppState, Dependencies},
 };
@@ -39,6 +41,12 @@ enum Command {
 
 #[derive(Parser)]
 pub enum OperatorCommand {
+    /// Record the results of brands' bank transfers, and refunds
+    #[command(subcommand)]
+    Funding(funding::FundingCommand),
+    /// Export withdrawals to pay, and record their results
+    #[command(subcommand)]
+    Payout(payout::PayoutCommand),
     /// Manage brands' plans
     #[command(subcommand)]
     Plan(plan::PlanCommand),
@@ -68,6 +76,8 @@ impl Cli {
 impl OperatorCommand {
     pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
         match self {
+            Self::Funding(command) => command.run(state, output).await,
+            Self::Payout(command) => command.run(state, output).await,
             Self::Plan(command) => command.run(state, output).await,
         }
     }
@@ -89,7 +99,7 @@ async fn create_production_state() -> anyhow::Result<AppState> {
     let dependencies = Dependencies {
         clock: Arc::new(SystemClock),
         mailer: Arc::new(SmtpMailer::new(&config)?),
-        payments: Arc::new(ManualPaymentsProvider),
+        payments: Arc::new(ManualPaymentsProvider::new(config.public_url.clone())),
         receipt_verifier: Arc::new(UnavailableReceiptVerifier),
     };
     AppState::connect(config, dependencies).await

@@ -5,7 +5,7 @@ use uuid::Uuid;
 use crate::money::MoneyResponse;
 
 /// What deleting the account would do. Each list has one item per currency with an amount.
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Debug, Default, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DeletionPreviewResponse {
     /// Deletion is refused while this is true.

@@ -3,8 +3,9 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::dto::DeletionPreviewResponse;
+use super::{preview, service};
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::Json;
 use crate::state::AppState;
 use crate::users::dto::UserResponse;
@@ -22,10 +23,10 @@ pub fn router() -> OpenApiRouter<AppState> {
     responses((status = OK, body = DeletionPreviewResponse)),
 )]
 async fn get_deletion_preview(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
+    State(state): State<AppState>,
+    user: CurrentUser,
 ) -> ApiResult<Json<DeletionPreviewResponse>> {
-    Err(ApiError::not_found())
+    Ok(Json(preview::get_deletion_preview(&state, user).await?))
 }
 
 /// Deletes the caller's account and returns its last profile.
@@ -35,8 +36,9 @@ async fn get_deletion_preview(
     responses((status = OK, body = UserResponse)),
 )]
 async fn delete_account(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
+    State(state): State<AppState>,
+    user: CurrentUser,
 ) -> ApiResult<Json<UserResponse>> {
-    Err(ApiError::not_found())
+    let last_profile = service::delete_account(&state, user.user_id).await?;
+    Ok(Json(last_profile.into()))
 }

@@ -25,6 +25,13 @@ pub enum Relation {}
 
 impl ActiveModelBehavior for ActiveModel {}
 
+impl Model {
+    /// Returns the amount that arrived once completed; until then, the amount requested.
+    pub fn get_amount(&self) -> Decimal {
+        self.received_amount.unwrap_or(self.requested_amount)
+    }
+}
+
 #[derive(
     Clone,
     Copy,

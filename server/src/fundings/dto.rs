@@ -1,9 +1,11 @@
 use chrono::{DateTime, Utc};
+use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::entities::funding::FundingStatus;
+use crate::entities::brand_balance;
+use crate::entities::funding::{self, FundingStatus};
 use crate::money::{Amount, Currency, DecimalInput};
 
 #[derive(Deserialize, ToSchema)]
@@ -29,6 +31,22 @@ pub struct FundingResponse {
     pub completed_at: Option<DateTime<Utc>>,
 }
 
+impl From<funding::Model> for FundingResponse {
+    fn from(funding: funding::Model) -> Self {
+        Self {
+            id: funding.id,
+            brand_id: funding.brand_id,
+            amount: Amount::new(funding.get_amount(), funding.currency),
+            currency: funding.currency,
+            status: funding.status,
+            provider_ref: funding.provider_ref,
+            checkout_url: funding.checkout_url,
+            created_at: funding.created_at,
+            completed_at: funding.completed_at,
+        }
+    }
+}
+
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct BrandBalanceResponse {
@@ -41,6 +59,21 @@ pub struct BrandBalanceResponse {
     pub shortfall: Amount,
     /// Commission not yet approved.
     pub pending: Amount,
+}
+
+impl From<brand_balance::Model> for BrandBalanceResponse {
+    fn from(balance: brand_balance::Model) -> Self {
+        let to_amount = |value| Amount::new(value, balance.currency);
+        let owed = balance.reserved + balance.awaiting_funds;
+        let funded = balance.reserved + balance.unreserved;
+        Self {
+            currency: balance.currency,
+            owed: to_amount(owed),
+            funded: to_amount(funded),
+            shortfall: to_amount((owed - funded).max(Decimal::ZERO)),
+            pending: to_amount(balance.pending),
+        }
+    }
 }
 
 #[derive(Debug, Serialize, ToSchema)]

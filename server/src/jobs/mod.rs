@@ -31,6 +31,7 @@ macro_rules! define_job {
 #[rustfmt::skip]
 const JOBS: &[Job] = &[
     define_job!(crate::billing::update_overdue_plans, Duration::from_secs(5)),
+    define_job!(crate::withdrawals::send_due_payouts, Duration::from_secs(1)),
     define_job!(crate::auth::delete_expired_codes, Duration::from_mins(10)),
     define_job!(crate::auth::delete_expired_sessions, Duration::from_hours(1)),
     define_job!(crate::passkeys::delete_expired_challenges, Duration::from_mins(10)),

@@ -1,2 +1,3 @@
+pub mod csv_format;
 pub mod dto;
 pub mod routes;

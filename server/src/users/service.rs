@@ -2,8 +2,11 @@ use std::ops::RangeInclusive;
 
 use chrono::{DateTime, Utc};
 use sea_orm::{
-    ActiveModelTrait, ActiveValue::Set, ColumnTrait, ConnectionTrait, DatabaseTransaction,
-    EntityTrait, QueryFilter, QuerySelect, Select, sea_query::OnConflict,
+    ActiveModelTrait,
+    ActiveValue::Set,
+    ColumnTrait, ConnectionTrait, DatabaseTransaction, EntityTrait, QueryFilter, QuerySelect,
+    Select,
+    sea_query::{LockType, OnConflict},
 };
 use uuid::Uuid;
 
@@ -39,6 +42,15 @@ pub async fn lock_user_for_share(
 ) -> ApiResult<user::Model> {
     select_user(user_id)
         .lock_shared()
+        .one(transaction)
+        .await?
+        .ok_or_else(ApiError::unauthorized)
+}
+
+/// Like `get_user`, and blocks every other change to the account until the transaction ends.
+pub async fn lock_user(transaction: &DatabaseTransaction, user_id: Uuid) -> ApiResult<user::Model> {
+    select_user(user_id)
+        .lock(LockType::NoKeyUpdate)
         .one(transaction)
         .await?
         .ok_or_else(ApiError::unauthorized)

@@ -3,7 +3,8 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::entities::withdrawal::WithdrawalStatus;
+use crate::entities::promoter_balance;
+use crate::entities::withdrawal::{self, WithdrawalStatus};
 use crate::money::{Amount, Currency, MoneyResponse};
 
 /// When several apply, the first in this order is reported.
@@ -24,6 +25,20 @@ pub struct PromoterBalanceResponse {
     pub available: Amount,
     pub processing: Amount,
     pub paid: Amount,
+}
+
+impl From<promoter_balance::Model> for PromoterBalanceResponse {
+    fn from(balance: promoter_balance::Model) -> Self {
+        let to_amount = |value| Amount::new(value, balance.currency);
+        Self {
+            currency: balance.currency,
+            pending: to_amount(balance.pending),
+            awaiting_funds: to_amount(balance.awaiting_funds),
+            available: to_amount(balance.available),
+            processing: to_amount(balance.processing),
+            paid: to_amount(balance.paid),
+        }
+    }
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -59,4 +74,21 @@ pub struct WithdrawalResponse {
     pub provider_ref: Option<String>,
     #[schema(required)]
     pub failure_reason: Option<String>,
+}
+
+impl From<withdrawal::Model> for WithdrawalResponse {
+    fn from(withdrawal: withdrawal::Model) -> Self {
+        Self {
+            id: withdrawal.id,
+            promoter_id: withdrawal.promoter_id,
+            amount: Amount::new(withdrawal.amount, withdrawal.currency),
+            currency: withdrawal.currency,
+            status: withdrawal.status,
+            payout_email: withdrawal.payout_email,
+            requested_at: withdrawal.requested_at,
+            completed_at: withdrawal.completed_at,
+            provider_ref: withdrawal.provider_ref,
+            failure_reason: withdrawal.failure_reason,
+        }
+    }
 }

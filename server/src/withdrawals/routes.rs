@@ -4,8 +4,9 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::dto::{EarningsResponse, WithdrawalResponse};
+use super::{earnings, service};
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::{Json, Query};
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -24,10 +25,10 @@ pub fn router() -> OpenApiRouter<AppState> {
     responses((status = OK, body = EarningsResponse)),
 )]
 async fn get_earnings(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
+    State(state): State<AppState>,
+    user: CurrentUser,
 ) -> ApiResult<Json<EarningsResponse>> {
-    Err(ApiError::not_found())
+    Ok(Json(earnings::get_earnings(&state, user.user_id).await?))
 }
 
 /// Lists the caller's withdrawals, newest first.
@@ -38,11 +39,12 @@ async fn get_earnings(
     responses((status = OK, body = Page<WithdrawalResponse>)),
 )]
 async fn list_withdrawals(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
-    Query(_page): Query<PageQuery>,
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Query(page_query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<WithdrawalResponse>>> {
-    Err(ApiError::not_found())
+    let page = service::list_withdrawals(&state, user.user_id, &page_query).await?;
+    Ok(Json(page.map(Into::into)))
 }
 
 /// Withdraws every available balance. A refusal is 409 with the block reason as its code.
@@ -52,8 +54,13 @@ async fn list_withdrawals(
     responses((status = CREATED, body = Page<WithdrawalResponse>)),
 )]
 async fn create_withdrawals(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
+    State(state): State<AppState>,
+    user: CurrentUser,
 ) -> ApiResult<(StatusCode, Json<Page<WithdrawalResponse>>)> {
-    Err(ApiError::not_found())
+    let items = service::create_withdrawals(&state, user.user_id).await?;
+    let page = Page {
+        items,
+        next_cursor: None,
+    };
+    Ok((StatusCode::CREATED, Json(page.map(Into::into))))
 }

@@ -15,7 +15,7 @@ use vouchmint::{
 
 use crate::{
     ApiClient, TestDatabase,
-    fakes::{FakeClock, FakeMailer, FakeReceiptVerifier},
+    fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier},
     get_default_variable,
 };
 
@@ -30,6 +30,7 @@ pub struct TestApp {
     pub address: SocketAddr,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
+    pub payments: Arc<FakePaymentsProvider>,
     pub database: Arc<TestDatabase>,
     pub storage_directory: Arc<TempDir>,
     dependencies: Dependencies,
@@ -59,10 +60,11 @@ impl TestApp {
         let clock = Arc::new(FakeClock::default());
         clock.run_from(START_TIME.parse().unwrap());
         let mailer = Arc::new(FakeMailer::default());
+        let payments = Arc::new(FakePaymentsProvider::new(config.public_url.clone()));
         let mut dependencies = Dependencies {
             clock: clock.clone(),
             mailer: mailer.clone(),
-            payments: Arc::new(vouchmint::payments::provider::ManualPaymentsProvider),
+            payments: payments.clone(),
             receipt_verifier: Arc::new(FakeReceiptVerifier::new(clock.clone())),
         };
         customize(&mut config, &mut dependencies);
@@ -73,6 +75,7 @@ impl TestApp {
             address,
             clock,
             mailer,
+            payments,
             database,
             storage_directory,
             dependencies,

@@ -6,6 +6,7 @@ mod client;
 mod config;
 mod database;
 pub mod fakes;
+mod payments;
 mod response;
 mod stream;
 mod wait;

@@ -2,8 +2,10 @@
 
 mod clock;
 mod mailer;
+mod payments_provider;
 mod receipt_verifier;
 
 pub use clock::FakeClock;
 pub use mailer::FakeMailer;
+pub use payments_provider::{FakePaymentsProvider, PayoutMode};
 pub use receipt_verifier::FakeReceiptVerifier;

@@ -1,0 +1,161 @@
+_version: 2
+
+errors.checkout_unavailable:
+  en: 'We couldn’t open the checkout, and nothing was charged. Try again in a moment.'
+  es: 'No pudimos abrir el pago y no se ha cobrado nada. Inténtalo de nuevo en un momento.'
+  fr: 'Impossible d’ouvrir la page de paiement. Rien n’a été débité. Réessayez dans un instant.'
+  de: 'Die Zahlung ließ sich nicht starten. Es wurde nichts abgebucht. Versuche es gleich noch einmal.'
+  pt-BR: 'Não foi possível abrir o pagamento e nada foi cobrado. Tente novamente em instantes.'
+  it: 'Impossibile aprire il pagamento. Non è stato addebitato nulla. Riprova tra poco.'
+  ja: '支払いページを開けませんでした。請求は発生していません。しばらくしてからもう一度お試しください。'
+  zh-Hans: '无法打开付款页面，未产生任何扣款。请稍后重试。'
+
+checkout.title:
+  en: 'Add funds by bank transfer'
+  es: 'Añadir fondos por transferencia'
+  fr: 'Ajouter des fonds par virement'
+  de: 'Guthaben per Überweisung aufladen'
+  pt-BR: 'Adicionar fundos por transferência'
+  it: 'Aggiungi fondi con bonifico'
+  ja: '銀行振込で入金'
+  zh-Hans: '通过银行转账充值'
+
+checkout.statuses.created:
+  en: 'Awaiting payment'
+  es: 'Pendiente de pago'
+  fr: 'En attente de paiement'
+  de: 'Zahlung ausstehend'
+  pt-BR: 'Aguardando pagamento'
+  it: 'In attesa di pagamento'
+  ja: '入金待ち'
+  zh-Hans: '等待付款'
+
+checkout.statuses.completed:
+  en: 'Completed'
+  es: 'Completado'
+  fr: 'Terminé'
+  de: 'Abgeschlossen'
+  pt-BR: 'Concluído'
+  it: 'Completato'
+  ja: '完了'
+  zh-Hans: '已完成'
+
+checkout.statuses.failed:
+  en: 'Failed'
+  es: 'Fallido'
+  fr: 'Échec'
+  de: 'Fehlgeschlagen'
+  pt-BR: 'Falhou'
+  it: 'Non riuscito'
+  ja: '失敗'
+  zh-Hans: '失败'
+
+checkout.account_heading:
+  en: '1. Send the amount to this account'
+  es: '1. Envía el importe a esta cuenta'
+  fr: '1. Virez le montant sur ce compte'
+  de: '1. Überweise den Betrag auf dieses Konto'
+  pt-BR: '1. Envie o valor para esta conta'
+  it: '1. Invia l’importo a questo conto'
+  ja: '1. 次の口座にお振り込みください'
+  zh-Hans: '1. 将款项转入以下账户'
+
+checkout.reference_heading:
+  en: '2. Include this reference'
+  es: '2. Indica esta referencia en el concepto'
+  fr: '2. Indiquez cette référence'
+  de: '2. Gib diesen Verwendungszweck an'
+  pt-BR: '2. Informe esta referência'
+  it: '2. Indica questa causale'
+  ja: '2. 次の参照番号をご記入ください'
+  zh-Hans: '2. 在附言中填写此参考号'
+
+checkout.reference_hint:
+  en: 'We need it to match the transfer to your brand.'
+  es: 'La necesitamos para asociar la transferencia a tu marca.'
+  fr: 'Elle nous permet d’associer le virement à votre marque.'
+  de: 'Nur so können wir die Überweisung deiner Marke zuordnen.'
+  pt-BR: 'Precisamos dela para associar a transferência à sua marca.'
+  it: 'Ci serve per associare il bonifico al tuo brand.'
+  ja: 'お振込とブランドの照合に必要です。'
+  zh-Hans: '我们将据此把转账与你的品牌对应。'
+
+checkout.next_heading:
+  en: '3. Go back to the app'
+  es: '3. Vuelve a la app'
+  fr: '3. Retournez dans l’app'
+  de: '3. Kehre zur App zurück'
+  pt-BR: '3. Volte para o app'
+  it: '3. Torna all’app'
+  ja: '3. アプリに戻ってください'
+  zh-Hans: '3. 返回应用'
+
+checkout.next_message:
+  en: 'We’ll add the amount that arrives to your balance and notify you. You can reopen this page from your funding history.'
+  es: 'Añadiremos a tu saldo el importe que llegue y te avisaremos. Puedes volver a abrir esta página desde tu historial de fondos.'
+  fr: 'Nous ajouterons le montant reçu à votre solde et vous préviendrons. Vous pouvez rouvrir cette page depuis l’historique de vos fonds.'
+  de: 'Wir schreiben dir den eingegangenen Betrag gut und benachrichtigen dich. Diese Seite findest du im Verlauf deines Guthabens wieder.'
+  pt-BR: 'Vamos adicionar ao seu saldo o valor recebido e avisar você. Você pode reabrir esta página pelo histórico de fundos.'
+  it: 'Aggiungeremo al tuo saldo l’importo ricevuto e ti avviseremo. Puoi riaprire questa pagina dalla cronologia dei fondi.'
+  ja: '着金した金額を残高に反映し、通知でお知らせします。このページは入金履歴からもう一度開けます。'
+  zh-Hans: '款项到账后，我们会按实际到账金额计入余额并通知你。你可以从充值记录再次打开此页面。'
+
+checkout.completed_heading:
+  en: 'Your transfer arrived'
+  es: 'Hemos recibido tu transferencia'
+  fr: 'Votre virement est arrivé'
+  de: 'Deine Überweisung ist eingegangen'
+  pt-BR: 'Sua transferência chegou'
+  it: 'Il bonifico è arrivato'
+  ja: 'お振込を確認しました'
+  zh-Hans: '转账已到账'
+
+checkout.completed_message:
+  en: 'It’s in your balance and ready to pay your promoters. You can close this page.'
+  es: 'Ya está en tu saldo, lista para pagar a tus promotores. Puedes cerrar esta página.'
+  fr: 'Il a été ajouté à votre solde pour payer vos commissions. Vous pouvez fermer cette page.'
+  de: 'Der Betrag ist deinem Guthaben gutgeschrieben und steht für Provisionen bereit. Du kannst diese Seite schließen.'
+  pt-BR: 'O valor já está no seu saldo, pronto para pagar comissões. Você pode fechar esta página.'
+  it: 'L’importo è nel tuo saldo, pronto per pagare le commissioni. Puoi chiudere questa pagina.'
+  ja: '残高に反映され、報酬の支払いに使えます。このページは閉じてかまいません。'
+  zh-Hans: '款项已计入余额，可用于支付佣金。你可以关闭此页面。'
+
+checkout.failed_heading:
+  en: 'This transfer didn’t arrive'
+  es: 'Esta transferencia no ha llegado'
+  fr: 'Ce virement n’est pas arrivé'
+  de: 'Diese Überweisung ist nicht eingegangen'
+  pt-BR: 'Esta transferência não chegou'
+  it: 'Questo bonifico non è arrivato'
+  ja: 'お振込を確認できませんでした'
+  zh-Hans: '未收到这笔转账'
+
+checkout.failed_message:
+  en: 'If you’ve already sent it, we’ll still add it to your balance when it arrives. Otherwise, add funds again in the app.'
+  es: 'Si ya la enviaste, la añadiremos a tu saldo cuando llegue. Si no, vuelve a añadir fondos en la app.'
+  fr: 'Si vous l’avez déjà envoyé, nous l’ajouterons à votre solde dès réception. Sinon, ajoutez à nouveau des fonds dans l’app.'
+  de: 'Falls du schon überwiesen hast, schreiben wir den Betrag bei Eingang trotzdem gut. Andernfalls lade dein Guthaben in der App erneut auf.'
+  pt-BR: 'Se você já enviou, vamos adicionar o valor ao seu saldo quando ele chegar. Caso contrário, adicione fundos novamente no app.'
+  it: 'Se l’hai già inviato, lo aggiungeremo al saldo appena arriva. Altrimenti aggiungi di nuovo i fondi dall’app.'
+  ja: 'すでにお振込済みの場合は、着金しだい残高に反映します。まだの場合は、アプリからもう一度入金してください。'
+  zh-Hans: '如果你已经转账，到账后我们仍会计入余额。否则请在应用中重新充值。'
+
+checkout.reference:
+  en: 'Reference'
+  es: 'Referencia'
+  fr: 'Référence'
+  de: 'Verwendungszweck'
+  pt-BR: 'Referência'
+  it: 'Causale'
+  ja: '参照番号'
+  zh-Hans: '参考号'
+
+checkout.support:
+  en: 'Contact support'
+  es: 'Contactar con soporte'
+  fr: 'Contacter l’assistance'
+  de: 'Support kontaktieren'
+  pt-BR: 'Falar com o suporte'
+  it: 'Contatta l’assistenza'
+  ja: 'サポートに問い合わせる'
+  zh-Hans: '联系客服'

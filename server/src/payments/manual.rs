@@ -1,0 +1,37 @@
+use async_trait::async_trait;
+use url::Url;
+
+use super::{Checkout, CheckoutRequest, PaymentsProvider, PayoutRequest, PayoutResult};
+
+/// With its prefix, a reference fits the shortest bank reference fields, which hold 12 characters.
+const REFERENCE_CODE_LENGTH: usize = 10;
+
+/// Payments that the operator makes outside the server, and records with the `funding` and
+/// `payout` commands.
+pub struct ManualPaymentsProvider {
+    public_url: Url,
+}
+
+impl ManualPaymentsProvider {
+    pub fn new(public_url: Url) -> Self {
+        Self { public_url }
+    }
+}
+
+#[async_trait]
+impl PaymentsProvider for ManualPaymentsProvider {
+    async fn create_checkout(&self, request: CheckoutRequest) -> anyhow::Result<Checkout> {
+        let path = format!("/checkout/{}", request.funding_id);
+        Ok(Checkout {
+            provider_ref: format!(
+                "VM{:0REFERENCE_CODE_LENGTH$X}",
+                rand::random_range(0..1_u64 << 40)
+            ),
+            url: self.public_url.join(&path)?.into(),
+        })
+    }
+
+    async fn send_payout(&self, _request: PayoutRequest) -> anyhow::Result<PayoutResult> {
+        Ok(PayoutResult::Accepted)
+    }
+}
