@@ -3,7 +3,7 @@ import type { paths } from './schema';
 
 export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-type PathWith<Method extends HttpMethod> = {
+export type PathWith<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends { responses: unknown } ? Path : never;
 }[keyof paths];
 
@@ -26,7 +26,7 @@ type RequestOptions<Operation> = UrlParameters<Operation> & RequestBody<Operatio
 /** The options argument can be omitted when none of its properties is required. */
 type OptionsArgument<Options> = Partial<Options> extends Options ? [Options?] : [Options];
 
-type ResponseBody<Operation> = Operation extends {
+export type ResponseBody<Operation> = Operation extends {
   responses: { 200: JsonContent<infer Body> } | { 201: JsonContent<infer Body> };
 }
   ? Body
