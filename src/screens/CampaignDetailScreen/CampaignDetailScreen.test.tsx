@@ -93,7 +93,7 @@ test('Join is disabled offline', async () => {
 
 test('a failed join shows the error and can be tried again', async () => {
   const fixture = await createCampaignFixture();
-  fixture.server.failRoute(`POST /campaigns/${fixture.campaign.id}/join`);
+  fixture.server.failRoute('POST /campaigns/{id}/join');
   await renderApp(fixture);
 
   await pressButton('Join campaign');

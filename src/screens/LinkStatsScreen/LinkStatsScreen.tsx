@@ -15,12 +15,11 @@ import { ListScreen } from '@/components/ListScreen';
 import { QueryContent } from '@/components/QueryContent';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useDisclosure } from '@/hooks/useDisclosure';
+import { DEFAULT_DAY_COUNT } from '@/hooks/usePeriodOptions';
 import type { RootScreenProps } from '@/navigation/types';
 
 import { ChannelResults } from './ChannelResults';
 import { PeriodSummary } from './PeriodSummary';
-
-const DEFAULT_DAY_COUNT = 30;
 
 export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactElement {
   const { t } = useTranslation();

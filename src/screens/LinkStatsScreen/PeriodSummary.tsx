@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LinkStats } from '@/api/types';
+import { ChipGroup } from '@/components/ChipGroup';
 import { HeaderFigure } from '@/components/HeaderFigure';
-import { MetricsCard, MISSING_VALUE } from '@/components/MetricsCard';
-import { PeriodChips } from '@/components/PeriodChips';
+import { MISSING_VALUE } from '@/components/MetricsCard';
+import { TrafficMetrics } from '@/components/TrafficMetrics';
+import { usePeriodOptions } from '@/hooks/usePeriodOptions';
 import { useFormatters } from '@/i18n';
 
 interface PeriodSummaryProps {
@@ -21,9 +23,9 @@ export function PeriodSummary({
   onDayCountChange,
 }: PeriodSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCompactCount, formatMoney, formatPercent } = useFormatters();
+  const { formatMoney } = useFormatters();
+  const periodOptions = usePeriodOptions();
   const earnings = stats ? formatMoney(stats.earnings, stats.currency) : MISSING_VALUE;
-  const conversionRate = stats?.conversionRate ?? null;
 
   return (
     <>
@@ -32,23 +34,13 @@ export function PeriodSummary({
         label={t('linkStats.earned', { count: stats?.days.length ?? dayCount })}
         value={isLoading ? undefined : earnings}
       />
-      <PeriodChips dayCount={dayCount} onChange={onDayCountChange} />
-      <MetricsCard
-        metrics={[
-          {
-            label: t('components.metrics.clicks'),
-            value: stats && formatCompactCount(stats.clicks),
-          },
-          {
-            label: t('components.metrics.conversions'),
-            value: stats && formatCompactCount(stats.conversions),
-          },
-          {
-            label: t('components.metrics.rate'),
-            value: conversionRate === null ? undefined : formatPercent(conversionRate * 100, 1),
-          },
-        ]}
+      <ChipGroup
+        label={t('linkStats.period')}
+        options={periodOptions}
+        value={dayCount}
+        onChange={onDayCountChange}
       />
+      <TrafficMetrics totals={stats} />
     </>
   );
 }
