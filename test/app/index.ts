@@ -1,3 +1,4 @@
+export { enterText, pressButton, selectOption, setSwitch } from './interactions';
 export { renderApp } from './renderApp';
 export { createTestServer, type TestServer } from './testServer';
 export { createTestServices } from './testServices';
