@@ -12,11 +12,15 @@ declare module 'i18next' {
   }
 }
 
+export const resources = {
+  en: { translation: en },
+};
+
 export const i18n = createInstance();
 
 // With bundled resources and `initAsync: false`, initialization completes synchronously.
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources,
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   load: 'currentOnly',

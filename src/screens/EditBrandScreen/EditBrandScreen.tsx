@@ -5,8 +5,7 @@ import { useUpdateMeMutation } from '@/api/account';
 import { useOwnBrandQuery } from '@/api/brands';
 import { BrandFields } from '@/components/BrandFields';
 import { EditFormScreen } from '@/components/EditFormScreen';
-import { QueryContent } from '@/components/QueryContent';
-import { ScrollScreen } from '@/components/ScrollScreen';
+import { PendingScreen } from '@/components/PendingScreen';
 import { SummaryCard } from '@/components/SummaryCard';
 import { useSaveBrand } from '@/hooks/useSaveBrand';
 import type { RootScreenProps } from '@/navigation/types';
@@ -28,13 +27,7 @@ export function EditBrandScreen({ route }: RootScreenProps<'EditBrand'>): ReactE
     if (roles) await updateMe({ roles });
   }
 
-  if (brandQuery.data === undefined) {
-    return (
-      <ScrollScreen title={title}>
-        <QueryContent query={brandQuery}>{() => null}</QueryContent>
-      </ScrollScreen>
-    );
-  }
+  if (brandQuery.data === undefined) return <PendingScreen title={title} query={brandQuery} />;
 
   return (
     <EditFormScreen

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useUpdateMeMutation } from '@/api/account';
 import { useCurrentUser } from '@/auth';
-import { Banner } from '@/components/Banner';
 import { EditFormScreen } from '@/components/EditFormScreen';
+import { Input } from '@/components/Input';
 import { ProfileFields } from '@/components/ProfileFields';
 import { createProfileSchema, getProfileValues } from '@/utils/profileForm';
 
@@ -23,7 +23,7 @@ export function EditProfileScreen(): ReactElement {
       onSave={updateMe}
     >
       <ProfileFields />
-      <Banner tone="neutral" message={t('profile.currencyNote')} />
+      <Input label={t('profile.email')} value={user.email} editable={false} icon="lock-outline" />
     </EditFormScreen>
   );
 }

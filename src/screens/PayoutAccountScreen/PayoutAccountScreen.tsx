@@ -19,7 +19,9 @@ export function PayoutAccountScreen({
 }: RootScreenProps<'PayoutAccount'>): ReactElement {
   const { t } = useTranslation();
   const { email, payoutEmail } = useCurrentUser();
-  const { form, step, sendCode, isSendingCode } = usePayoutEmailForm(navigation.goBack);
+  const { form, step, sendCode, isSendingCode } = usePayoutEmailForm(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
 
   return (
     <FormikProvider value={form}>

@@ -9,11 +9,8 @@ import type { Role } from '@/api/types';
 import { useCurrentUser } from '@/auth';
 import { ChipGroup } from '@/components/ChipGroup';
 import { Text } from '@/components/Text';
+import { getRoles, ROLE_CHOICES, type RoleChoice } from '@/constants/roles';
 import { useIsOnline } from '@/hooks/useIsOnline';
-
-const ROLE_CHOICES = ['promoter', 'brand', 'both'] as const;
-
-type RoleChoice = (typeof ROLE_CHOICES)[number];
 
 function getRoleChoice(roles: Role[]): RoleChoice {
   return roles.length > 1 ? 'both' : (roles[0] ?? 'promoter');
@@ -35,7 +32,7 @@ export function RoleSwitch(): ReactElement {
 
   async function switchRoles(nextChoice: RoleChoice): Promise<void> {
     if (pendingChoice || nextChoice === choice) return;
-    const roles: Role[] = nextChoice === 'both' ? ['promoter', 'brand'] : [nextChoice];
+    const roles = getRoles(nextChoice);
     setPendingChoice(nextChoice);
     try {
       if (roles.includes('brand') && !(await hasBrand())) {
