@@ -33,7 +33,9 @@ impl Modify for BearerSecurity {
 }
 
 pub fn create_document() -> openapi::OpenApi {
-    let mut document = BaseDocument::openapi().merge_from(merge_feature_routers().into_openapi());
+    let mut document = BaseDocument::openapi()
+        .merge_from(merge_feature_routers().into_openapi())
+        .merge_from(crate::clicks::routes::router().into_openapi());
     document.info.license = None;
     add_error_responses(&mut document);
     document

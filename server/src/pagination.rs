@@ -121,3 +121,18 @@ pub async fn fetch_page<E: EntityTrait>(
         row.get(id_column).unwrap::<Uuid>()
     }))
 }
+
+/// Like `fetch_page`, but returns only the ids, for a list whose items come from another query.
+pub async fn fetch_id_page<E: EntityTrait>(
+    db: &impl ConnectionTrait,
+    select: Select<E>,
+    id_column: E::Column,
+    query: &PageQuery,
+) -> ApiResult<Page<Uuid>> {
+    let select = query.apply_to_select(select.select_only().column(id_column), id_column)?;
+    Ok(Page::from_rows(
+        select.into_tuple().all(db).await?,
+        query,
+        |&id| id,
+    ))
+}

@@ -30,10 +30,14 @@ pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
 
 pub fn create_router(state: AppState, extra_routes: Router<AppState>) -> Router {
     let router = Router::from(merge_feature_routers())
+        .merge(crate::pages::fonts::router())
         .merge(extra_routes)
         .fallback(async || ApiError::not_found())
         .method_not_allowed_fallback(async || {
             ApiError::new(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed")
         });
-    apply_layers(router, &state.config).with_state(state)
+    apply_layers(router, &state.config)
+        // Merged after the layers, because each of them would lower the redirect rate.
+        .merge(crate::clicks::routes::router())
+        .with_state(state)
 }

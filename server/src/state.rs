@@ -9,9 +9,18 @@ use tokio::sync::Semaphore;
 use tokio_util::sync::CancellationToken;
 
 use crate::{
-    billing::verifier::ReceiptVerifier, blocking::BlockingQueue, clock::Clock, config::Config,
-    database, events::Events, http::RateLimits, mail::Mailer, payments::PaymentsProvider,
-    storage::open_storage, withdrawals::service::create_withdrawal_permits,
+    billing::verifier::ReceiptVerifier,
+    blocking::BlockingQueue,
+    clicks::{ClickWriter, LinkCache},
+    clock::Clock,
+    config::Config,
+    database,
+    events::Events,
+    http::RateLimits,
+    mail::Mailer,
+    payments::PaymentsProvider,
+    storage::open_storage,
+    withdrawals::service::create_withdrawal_permits,
 };
 
 const MAX_QUEUED_CODES: usize = 256;
@@ -38,6 +47,8 @@ pub struct AppStateInner {
     pub payments: Arc<dyn PaymentsProvider>,
     pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub events: Events,
+    pub link_cache: LinkCache,
+    pub click_writer: ClickWriter,
     pub rate_limits: RateLimits,
     pub withdrawal_permits: Semaphore,
     pub code_queue: BlockingQueue,
@@ -59,6 +70,8 @@ impl AppState {
             payments: dependencies.payments,
             receipt_verifier: dependencies.receipt_verifier,
             events: Events::default(),
+            link_cache: LinkCache::new(db.clone(), config.dependency_timeout),
+            click_writer: ClickWriter::start(&db, config.dependency_timeout),
             rate_limits: RateLimits::new(&config),
             withdrawal_permits: create_withdrawal_permits(&config),
             code_queue: BlockingQueue::new(MAX_QUEUED_CODES),

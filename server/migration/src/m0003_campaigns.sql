@@ -27,13 +27,20 @@ CREATE TABLE campaigns (
     created_at timestamptz NOT NULL,
     CHECK (commission_type = 'fixed' OR commission_value <= 100),
     CHECK (destination_url IS NOT NULL OR accepts_link_codes),
+    CHECK (published_at IS NOT NULL OR status IN ('draft', 'archived')),
     CHECK ((status = 'paused') = (pause_reason IS NOT NULL))
 );
 
 CREATE INDEX campaigns_by_brand ON campaigns (brand_id, id);
-CREATE INDEX campaigns_active ON campaigns (id) WHERE status = 'active';
-CREATE INDEX campaigns_active_by_category ON campaigns (category, id) WHERE status = 'active';
-CREATE INDEX campaigns_search ON campaigns USING gin (search_text gin_trgm_ops) WHERE status = 'active';
+CREATE INDEX campaigns_active ON campaigns (published_at, id) WHERE status = 'active';
+CREATE INDEX campaigns_active_by_category ON campaigns (category, published_at, id) WHERE status = 'active';
+CREATE INDEX campaigns_active_by_brand ON campaigns (brand_id, published_at, id) WHERE status = 'active';
+
+-- With fastupdate, every search would scan the entries that were added since the last vacuum.
+CREATE INDEX campaigns_search_trigrams ON campaigns USING gin (search_text gin_trgm_ops)
+    WITH (fastupdate = off) WHERE status = 'active';
+CREATE INDEX campaigns_search_characters ON campaigns USING gin (string_to_array(search_text, NULL))
+    WITH (fastupdate = off) WHERE status = 'active';
 
 -- One row per version of a campaign's terms. A conversion uses the row in force at its click.
 CREATE TABLE campaign_terms (
@@ -53,17 +60,21 @@ CREATE TABLE links (
     code text NOT NULL UNIQUE,
     campaign_id uuid NOT NULL REFERENCES campaigns,
     promoter_id uuid NOT NULL REFERENCES users,
+    -- Follows campaigns.status, so that counting a promoter's active links needs no join.
+    is_campaign_active boolean NOT NULL DEFAULT true,
     created_at timestamptz NOT NULL,
     deleted_at timestamptz,
     UNIQUE (campaign_id, promoter_id)
 );
 
 CREATE INDEX links_by_promoter ON links (promoter_id, id);
+CREATE INDEX links_active_by_promoter ON links (promoter_id) WHERE is_campaign_active;
 
 -- Public statistics over 90 days. The ledger moves refresh_due_at forward when a conversion changes.
 CREATE TABLE campaign_payment_records (
     campaign_id uuid PRIMARY KEY REFERENCES campaigns,
     currency text NOT NULL,
+    click_count bigint NOT NULL DEFAULT 0,
     approved_count bigint NOT NULL DEFAULT 0,
     rejected_count bigint NOT NULL DEFAULT 0,
     earnings_per_100_clicks numeric NOT NULL DEFAULT 0,

@@ -8,13 +8,14 @@ CREATE TABLE clicks (
     user_agent_hash bytea NOT NULL
 );
 
--- Counted clicks that are not yet in the rollups, as parallel arrays.
+-- Counted clicks that are not yet in the rollups, as parallel arrays. Truncation by VACUUM is off
+-- because its exclusive lock would stall redirects, and rows are too short-lived to compress.
 CREATE TABLE click_batches (
     id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     link_ids uuid[] NOT NULL,
     days date[] NOT NULL,
     channels text[] NOT NULL
-);
+) WITH (vacuum_truncate = off, toast.vacuum_truncate = off, toast_tuple_target = 8160);
 
 -- Created with its link.
 CREATE TABLE link_click_totals (
@@ -35,12 +36,16 @@ CREATE TABLE link_daily_clicks (
     link_id uuid NOT NULL,
     day date NOT NULL,
     channel text NOT NULL,
-    promoter_id uuid NOT NULL,
     click_count bigint NOT NULL,
     PRIMARY KEY (link_id, day, channel)
 ) WITH (fillfactor = 70);
 
-CREATE INDEX link_daily_clicks_by_promoter ON link_daily_clicks (promoter_id, day);
+CREATE TABLE promoter_daily_clicks (
+    promoter_id uuid NOT NULL,
+    day date NOT NULL,
+    click_count bigint NOT NULL,
+    PRIMARY KEY (promoter_id, day)
+) WITH (fillfactor = 70);
 
 -- The public_ columns of the daily rollups exclude the brand owner's own link.
 CREATE TABLE campaign_daily_clicks (

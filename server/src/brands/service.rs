@@ -10,6 +10,7 @@ use super::{
     logo,
 };
 use crate::{
+    campaigns::search::refresh_search_text,
     database::is_unique_violation,
     entities::{brand, category::Category},
     error::{ApiError, ApiResult},
@@ -89,6 +90,7 @@ pub async fn update_brand(
         ..Default::default()
     };
     let brand = save_brand(&mut transaction, changes).await?;
+    refresh_search_text(transaction.db(), &brand).await?;
     transaction.commit().await?;
     Ok(brand)
 }

@@ -10,7 +10,7 @@ use crate::events::Topic;
 use crate::notifications::NewNotification;
 use crate::transaction::AppTransaction;
 
-/// Refreshes each promoter's links and, when `kind` is given, sends that notification.
+/// Refreshes each promoter's screens and, when `kind` is given, sends that notification.
 pub async fn announce_change(
     transaction: &mut AppTransaction,
     campaign: &campaign::Model,
@@ -22,6 +22,7 @@ pub async fn announce_change(
         .all(transaction.db())
         .await?;
     for link in links {
+        transaction.queue_event(link.promoter_id, Topic::Campaigns);
         transaction.queue_event(link.promoter_id, Topic::Links);
         if let Some(kind) = kind {
             transaction.queue_notification(build_notification(campaign, &link, kind));

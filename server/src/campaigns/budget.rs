@@ -73,6 +73,15 @@ pub async fn enforce_budgets(
     Ok(())
 }
 
+/// Whether this month's approvals have reached the campaign's cap.
+pub(super) async fn is_cap_reached(
+    transaction: &AppTransaction,
+    campaign_id: Uuid,
+) -> ApiResult<bool> {
+    let budgets = find_budgets(transaction, vec![campaign_id]).await?;
+    Ok(budgets.iter().any(|budget| budget.approved >= budget.cap))
+}
+
 async fn find_budgets(
     transaction: &AppTransaction,
     campaign_ids: Vec<Uuid>,

@@ -47,3 +47,9 @@ pub enum PlanStatus {
     Grace,
     Expired,
 }
+
+impl PlanStatus {
+    pub fn allows_publishing(self) -> bool {
+        matches!(self, Self::Active | Self::Grace)
+    }
+}

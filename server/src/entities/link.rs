@@ -8,6 +8,7 @@ pub struct Model {
     pub code: String,
     pub campaign_id: Uuid,
     pub promoter_id: Uuid,
+    pub is_campaign_active: bool,
     pub created_at: DateTimeUtc,
     pub deleted_at: Option<DateTimeUtc>,
 }

@@ -11,7 +11,6 @@ pub struct Model {
     pub day: Date,
     #[sea_orm(primary_key, auto_increment = false)]
     pub channel: Channel,
-    pub promoter_id: Uuid,
     pub click_count: i64,
 }
 

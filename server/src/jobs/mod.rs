@@ -30,8 +30,11 @@ macro_rules! define_job {
 /// `run_all_jobs` follows this order, so a job comes after those whose results it reads.
 #[rustfmt::skip]
 const JOBS: &[Job] = &[
+    define_job!(crate::clicks::roll_up_clicks, Duration::from_millis(100)),
+    define_job!(crate::clicks::vacuum_click_batches, Duration::from_secs(5)),
     define_job!(crate::billing::update_overdue_plans, Duration::from_secs(5)),
     define_job!(crate::withdrawals::send_due_payouts, Duration::from_secs(1)),
+    define_job!(crate::campaigns::payment_record::refresh_payment_records, Duration::from_secs(5)),
     define_job!(crate::auth::delete_expired_codes, Duration::from_mins(10)),
     define_job!(crate::auth::delete_expired_sessions, Duration::from_hours(1)),
     define_job!(crate::passkeys::delete_expired_challenges, Duration::from_mins(10)),

@@ -1,2 +1,7 @@
+//! Referral links: one per promoter and campaign.
+
+pub mod code;
 pub mod dto;
+mod join;
+mod queries;
 pub mod routes;

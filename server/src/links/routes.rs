@@ -4,8 +4,9 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::dto::{LinkResponse, LinksSummaryResponse};
+use super::{join, queries};
 use crate::auth::{CurrentUser, Promoter};
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::http::{Json, Path, Query};
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -26,11 +27,14 @@ pub fn router() -> OpenApiRouter<AppState> {
     responses((status = OK, body = LinkResponse)),
 )]
 async fn join_campaign(
-    State(_state): State<AppState>,
-    _caller: Promoter,
-    Path(_id): Path<Uuid>,
+    State(state): State<AppState>,
+    promoter: Promoter,
+    Path(campaign_id): Path<Uuid>,
 ) -> ApiResult<Json<LinkResponse>> {
-    Err(ApiError::not_found())
+    let link_id = join::join_campaign(&state, promoter.user_id, campaign_id).await?;
+    queries::get_link(&state, promoter.user_id, link_id)
+        .await
+        .map(Json)
 }
 
 /// Lists the caller's links, newest first.
@@ -41,11 +45,13 @@ async fn join_campaign(
     responses((status = OK, body = Page<LinkResponse>)),
 )]
 async fn list_links(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
-    Query(_page): Query<PageQuery>,
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Query(page): Query<PageQuery>,
 ) -> ApiResult<Json<Page<LinkResponse>>> {
-    Err(ApiError::not_found())
+    queries::list_links(&state, user.user_id, &page)
+        .await
+        .map(Json)
 }
 
 /// Returns today's totals over the caller's links.
@@ -55,10 +61,10 @@ async fn list_links(
     responses((status = OK, body = LinksSummaryResponse)),
 )]
 async fn get_links_summary(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
+    State(state): State<AppState>,
+    user: CurrentUser,
 ) -> ApiResult<Json<LinksSummaryResponse>> {
-    Err(ApiError::not_found())
+    queries::get_summary(&state, user.user_id).await.map(Json)
 }
 
 /// Returns one of the caller's links.
@@ -69,9 +75,11 @@ async fn get_links_summary(
     responses((status = OK, body = LinkResponse)),
 )]
 async fn get_link(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
-    Path(_id): Path<Uuid>,
+    State(state): State<AppState>,
+    user: CurrentUser,
+    Path(link_id): Path<Uuid>,
 ) -> ApiResult<Json<LinkResponse>> {
-    Err(ApiError::not_found())
+    queries::get_link(&state, user.user_id, link_id)
+        .await
+        .map(Json)
 }

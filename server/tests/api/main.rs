@@ -1,1 +1,3 @@
 //! API tests.
+
+mod links;

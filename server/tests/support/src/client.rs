@@ -74,6 +74,23 @@ impl ApiClient {
         self.send_json(Method::DELETE, path, Value::Null).await
     }
 
+    /// Follows `nextCursor` to the end of a list, and returns `field` of every item.
+    pub async fn collect_field(&self, path: &str, field: &str) -> Vec<Value> {
+        let mut values = Vec::new();
+        let mut request = self.build_request(Method::GET, path);
+        loop {
+            let page = TestResponse::receive(request).await.json();
+            let items = page["items"].as_array().unwrap();
+            values.extend(items.iter().map(|item| item[field].clone()));
+            let Some(cursor) = page["nextCursor"].as_str() else {
+                return values;
+            };
+            request = self
+                .build_request(Method::GET, path)
+                .query(&[("cursor", cursor)]);
+        }
+    }
+
     /// `Value::Null` sends no body.
     pub async fn send_json(&self, method: Method, path: &str, body: Value) -> TestResponse {
         let request = self.build_request(method, path);

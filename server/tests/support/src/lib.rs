@@ -2,10 +2,12 @@
 
 mod accounts;
 mod app;
+mod campaigns;
 mod client;
 mod config;
 mod database;
 pub mod fakes;
+mod links;
 mod payments;
 mod response;
 mod stream;
@@ -13,9 +15,11 @@ mod wait;
 
 pub use accounts::{TestBrandOwner, TestUser};
 pub use app::TestApp;
+pub use campaigns::{CampaignBuilder, TestCampaign};
 pub use client::ApiClient;
 pub use config::get_default_variable;
 pub use database::{TestDatabase, connect_to_server, create_database_if_absent};
+pub use links::TestLink;
 pub use response::{TestResponse, assert_json_includes};
 pub use stream::EventStream;
 pub use wait::wait_until;

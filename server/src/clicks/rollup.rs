@@ -1,0 +1,48 @@
+use sea_orm::{ConnectionTrait, FromQueryResult};
+use uuid::Uuid;
+
+use crate::database::build_statement;
+use crate::error::ApiResult;
+use crate::events::Topic;
+use crate::state::AppState;
+
+const MAX_BATCHES_PER_STATEMENT: i64 = 2000;
+
+#[derive(Default, FromQueryResult)]
+struct RollupResult {
+    batch_count: i64,
+    promoter_ids: Vec<Uuid>,
+    owner_ids: Vec<Uuid>,
+}
+
+/// Adds the committed clicks to the totals, and tells their promoters and brand owners.
+pub async fn roll_up_clicks(state: &AppState) -> ApiResult<()> {
+    loop {
+        let statement = build_statement(
+            include_str!("roll_up_clicks.sql"),
+            [MAX_BATCHES_PER_STATEMENT.into()],
+        );
+        let result = RollupResult::find_by_statement(statement)
+            .one(&state.db)
+            .await?
+            .unwrap_or_default();
+        for promoter_id in result.promoter_ids {
+            state.events.publish(promoter_id, Topic::Links);
+        }
+        for owner_id in result.owner_ids {
+            state.events.publish(owner_id, Topic::Campaigns);
+        }
+        if result.batch_count < MAX_BATCHES_PER_STATEMENT {
+            return Ok(());
+        }
+    }
+}
+
+/// Under load, the queue table gains dead rows far faster than autovacuum visits it.
+pub async fn vacuum_click_batches(state: &AppState) -> ApiResult<()> {
+    state
+        .db
+        .execute_unprepared("VACUUM (SKIP_LOCKED) click_batches")
+        .await?;
+    Ok(())
+}
