@@ -15,7 +15,8 @@ const DEFAULT_API_PORT = 3000;
 const isBrowser = Platform.OS === 'web';
 // The server runs on the machine that serves this bundle, which is not localhost for a phone.
 const host = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.split(':')[0];
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEFAULT_API_PORT}`;
+const port = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${port}`;
 
 const push = new FakePush();
 const developmentServices: Services = {

@@ -1,0 +1,45 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import { getRequestListener } from '@hono/node-server';
+
+import { createFakeServer, type FakeServerOptions } from '../server';
+import { runJobs } from '../server/domain/jobs';
+import type { RunningServer } from './rustServer';
+import type { ServerAddress } from './settings';
+
+const JOB_INTERVAL_MS = 2000;
+const KEEP_ALIVE_INTERVAL_MS = 15_000;
+
+export async function startHttpServer(
+  fetch: Parameters<typeof getRequestListener>[0],
+  { host, port }: Pick<ServerAddress, 'host' | 'port'>,
+): Promise<RunningServer> {
+  const server = createServer(getRequestListener(fetch, { overrideGlobalObjects: false }));
+  await once(server.listen(port, host), 'listening');
+  const stopped = once(server, 'close');
+  return {
+    stopped,
+    stop: async () => {
+      server.close().closeAllConnections();
+      await stopped;
+    },
+  };
+}
+
+/** Serves an empty fake server on a port, with its jobs running. */
+export async function startFakeServer(
+  address: ServerAddress,
+  onCodeSent?: FakeServerOptions['onCodeSent'],
+): Promise<RunningServer> {
+  const { fetch, state } = createFakeServer({ publicUrl: address.publicUrl, onCodeSent });
+  const server = await startHttpServer(fetch, address);
+  const timers = [
+    setInterval(() => runJobs(state), JOB_INTERVAL_MS),
+    setInterval(
+      () => state.streams.forEach((stream) => stream.sendKeepAlive()),
+      KEEP_ALIVE_INTERVAL_MS,
+    ),
+  ];
+  return { ...server, stopped: server.stopped.finally(() => timers.forEach(clearInterval)) };
+}
