@@ -9,13 +9,15 @@ use sea_orm::{
 
 use crate::config::Config;
 
+/// The longest wait for a connection, whether the pool is busy or the server is unreachable.
+pub const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
 const IDLE_DURATION_BEFORE_PING: Duration = Duration::from_secs(1);
 
 pub async fn connect(config: &Config) -> Result<DatabaseConnection, DbErr> {
     let mut options = ConnectOptions::new(config.database_url.as_str());
     options
         .max_connections(config.database_pool_size.get())
-        .acquire_timeout(config.dependency_timeout)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
         // A ping before every query would add a round trip to each.
         .test_before_acquire_if_idle_for(IDLE_DURATION_BEFORE_PING)
         .sqlx_logging(false);

@@ -1,6 +1,6 @@
 use askama::Template;
 
-use super::codes::{CODE_LIFETIME, CodeScope};
+use super::codes::{CODE_LIFETIME, CodePurpose};
 use crate::{
     error::{ApiError, ApiResult},
     i18n::Language,
@@ -17,11 +17,16 @@ struct CodeTemplate<'a> {
     warning: &'a str,
 }
 
-pub fn create_code_mail(scope: &CodeScope, code: &str, language: Language) -> ApiResult<Mail> {
+pub fn create_code_mail(
+    email: &str,
+    purpose: CodePurpose,
+    code: &str,
+    language: Language,
+) -> ApiResult<Mail> {
     let minutes = CODE_LIFETIME.num_minutes().to_string();
     let [subject, title, instruction, warning] = ["subject", "title", "instruction", "warning"]
         .map(|part| {
-            let key = format!("mail.{}.{part}", scope.purpose.name());
+            let key = format!("mail.{}.{part}", purpose.name());
             language.translate_with(&key, &[("code", code), ("minutes", &minutes)])
         });
     let template = CodeTemplate {
@@ -32,7 +37,7 @@ pub fn create_code_mail(scope: &CodeScope, code: &str, language: Language) -> Ap
         warning: &warning,
     };
     Ok(Mail {
-        to: scope.email.clone(),
+        to: email.to_owned(),
         subject,
         text: format!("{title}\n\n{instruction}\n\n{code}\n\n{warning}\n"),
         html: template.render().map_err(ApiError::internal)?,

@@ -27,7 +27,7 @@ const CONSUME_CODE_SQL: &str = "
       AND (client_key = $4
            OR id IN (SELECT id FROM email_codes WHERE email_key = $1 ORDER BY id DESC LIMIT 2))";
 
-/// A code, and the limits on attempts, apply to one purpose only.
+/// Selects the text of the mail. Any valid code proves control of the address, whatever its purpose.
 #[derive(Clone, Copy)]
 pub enum CodePurpose {
     SignIn,
@@ -43,30 +43,23 @@ impl CodePurpose {
     }
 }
 
-/// Whom and what a code is for. The keys are HMACs, so that the database holds no address.
+/// Whom a code is for. The keys are HMACs, so that the database holds no address.
 pub struct CodeScope {
-    pub(super) purpose: CodePurpose,
-    pub(super) email: String,
+    email: String,
     pub(super) email_key: Vec<u8>,
     pub(super) client_key: Vec<u8>,
 }
 
 impl CodeScope {
-    pub fn new(
-        state: &AppState,
-        purpose: CodePurpose,
-        email: &str,
-        client_address: ClientAddress,
-    ) -> Self {
+    pub fn new(state: &AppState, email: &str, client_address: ClientAddress) -> Self {
         let derive_key = |text: &str| {
             state
                 .config
                 .secret_key
-                .sign_message(purpose.name(), text.as_bytes())
+                .sign_message("email_code", text.as_bytes())
                 .to_vec()
         };
         Self {
-            purpose,
             email: email.to_owned(),
             email_key: derive_key(email),
             client_key: derive_key(&format!("{email} {}", client_address.0)),
@@ -74,7 +67,12 @@ impl CodeScope {
     }
 }
 
-pub async fn send_code(state: &AppState, scope: &CodeScope, language: Language) -> ApiResult<()> {
+pub async fn send_code(
+    state: &AppState,
+    scope: &CodeScope,
+    purpose: CodePurpose,
+    language: Language,
+) -> ApiResult<()> {
     let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..1_000_000));
     let (attempt_id, code_hash) = start_attempt(state, scope, AttemptKind::Request, &code).await?;
 
@@ -90,7 +88,11 @@ pub async fn send_code(state: &AppState, scope: &CodeScope, language: Language) 
         .exec_without_returning(&state.db)
         .await?;
 
-    let result = send_mail(state, create_code_mail(scope, &code, language)?).await;
+    let result = send_mail(
+        state,
+        create_code_mail(&scope.email, purpose, &code, language)?,
+    )
+    .await;
     if result.is_err() {
         // Retries during a mail outage must not use up the user's codes.
         email_code::Entity::delete_by_id(code_id)

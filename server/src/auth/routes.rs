@@ -35,8 +35,8 @@ async fn request_code(
     Json(request): Json<RequestCodeRequest>,
 ) -> ApiResult<StatusCode> {
     let email = validate_email("email", &request.email)?;
-    let scope = CodeScope::new(&state, CodePurpose::SignIn, &email, client.address);
-    codes::send_code(&state, &scope, language).await?;
+    let scope = CodeScope::new(&state, &email, client.address);
+    codes::send_code(&state, &scope, CodePurpose::SignIn, language).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -54,7 +54,7 @@ async fn verify_code(
     Json(request): Json<VerifyCodeRequest>,
 ) -> ApiResult<Json<SessionResponse>> {
     let email = validate_email("email", &request.email)?;
-    let scope = CodeScope::new(&state, CodePurpose::SignIn, &email, client.address);
+    let scope = CodeScope::new(&state, &email, client.address);
     codes::consume_code(&state, &scope, &request.code).await?;
     let user = users::service::find_or_create_user(&state, &email).await?;
     Ok(Json(sessions::create_session(&state, user).await?))

@@ -43,7 +43,7 @@ pub struct Config {
     pub trusted_proxies: Vec<IpNet>,
     pub cors_allowed_origins: Vec<HeaderValue>,
     pub request_timeout: Duration,
-    /// The longest wait for a database connection, the SMTP server or the object store.
+    /// The longest wait for the SMTP server or the object store.
     pub dependency_timeout: Duration,
     pub sign_in_requests_per_minute: NonZeroU32,
     pub user_requests_per_minute: NonZeroU32,

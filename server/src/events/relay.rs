@@ -11,7 +11,10 @@ use sqlx::{
 use tokio::time::{sleep, timeout};
 
 use super::hub::UserEvent;
-use crate::{database::build_statement, state::AppState};
+use crate::{
+    database::{ACQUIRE_TIMEOUT, build_statement},
+    state::AppState,
+};
 
 const CHANNEL: &str = "vouchmint_events";
 const FLUSH_INTERVAL: Duration = Duration::from_millis(100);
@@ -69,7 +72,7 @@ pub async fn flush_events(state: &AppState) {
 pub async fn connect_listener(state: &AppState) -> sqlx::Result<PgListener> {
     let pool = PgPoolOptions::new()
         .max_connections(1)
-        .acquire_timeout(state.config.dependency_timeout)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
         .connect_lazy(state.config.database_url.as_str())?;
     let mut listener = PgListener::connect_with(&pool).await?;
     listener.eager_reconnect(false);
@@ -94,11 +97,7 @@ async fn forward_notifications(
     loop {
         let Ok(result) = timeout(PING_INTERVAL, listener.try_recv()).await else {
             // A connection that only reads would never notice a peer that vanished.
-            timeout(
-                state.config.dependency_timeout,
-                listener.execute("SELECT 1"),
-            )
-            .await??;
+            timeout(ACQUIRE_TIMEOUT, listener.execute("SELECT 1")).await??;
             continue;
         };
         let Some(notification) = result? else {

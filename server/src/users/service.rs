@@ -133,13 +133,8 @@ pub async fn send_payout_email_code(
     language: Language,
 ) -> ApiResult<()> {
     let account_email = get_account_email(state, user_id).await?;
-    let scope = CodeScope::new(
-        state,
-        CodePurpose::PayoutEmail,
-        &account_email,
-        client_address,
-    );
-    codes::send_code(state, &scope, language).await
+    let scope = CodeScope::new(state, &account_email, client_address);
+    codes::send_code(state, &scope, CodePurpose::PayoutEmail, language).await
 }
 
 /// Another address needs a code sent to the account's, so a stolen token cannot redirect money.
@@ -155,12 +150,7 @@ pub async fn set_payout_email(
         let code = request
             .code
             .ok_or_else(|| ApiError::unprocessable("code_required"))?;
-        let scope = CodeScope::new(
-            state,
-            CodePurpose::PayoutEmail,
-            &account_email,
-            client_address,
-        );
+        let scope = CodeScope::new(state, &account_email, client_address);
         codes::consume_code(state, &scope, &code).await?;
     }
     let changes = user::ActiveModel {

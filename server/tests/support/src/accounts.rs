@@ -4,7 +4,7 @@ use serde_json::json;
 use uuid::Uuid;
 use vouchmint::{auth::sessions::create_session, users::service::find_or_create_user};
 
-use crate::{ApiClient, TestApp};
+use crate::{ApiClient, TestApp, TestResponse};
 
 /// A signed-in user. Dereferences to a client that sends the session token.
 #[derive(Clone)]
@@ -32,6 +32,15 @@ impl TestApp {
             client: self.create_client().with_token(&session.token),
             token: session.token,
         }
+    }
+
+    /// Requests a sign-in code and reads it from the mail.
+    pub async fn obtain_code(&self, email: &str) -> String {
+        self.create_client()
+            .request_code(email)
+            .await
+            .assert_status(204);
+        self.mailer.get_last_code(email).unwrap()
     }
 
     /// Creates an account that has no role or profile yet.
@@ -76,6 +85,18 @@ impl TestApp {
         });
         user.patch("/me", profile).await.assert_status(200);
         user
+    }
+}
+
+impl ApiClient {
+    pub async fn request_code(&self, email: &str) -> TestResponse {
+        self.post("/auth/code/request", json!({ "email": email }))
+            .await
+    }
+
+    pub async fn verify_code(&self, email: &str, code: &str) -> TestResponse {
+        self.post("/auth/code/verify", json!({ "email": email, "code": code }))
+            .await
     }
 }
 

@@ -122,7 +122,8 @@ impl TestApp {
     }
 }
 
-async fn bind_listener() -> (TcpListener, SocketAddr) {
+/// Binds a free loopback port.
+pub async fn bind_listener() -> (TcpListener, SocketAddr) {
     let listener = TcpListener::bind("127.0.0.1:0").await.unwrap();
     let address = listener.local_addr().unwrap();
     (listener, address)
@@ -137,6 +138,6 @@ async fn start_instance(
     let client = ApiClient::new(listener.local_addr().unwrap());
     let state = AppState::connect(config, dependencies).await.unwrap();
     tokio::spawn(serve_http(state.clone(), listener, Router::new()));
-    client.get("/health").await.assert_status(200);
+    client.get("/config").await.assert_status(200);
     state
 }

@@ -2,6 +2,7 @@
 
 mod accounts;
 mod app;
+mod authenticator;
 mod campaigns;
 mod client;
 mod config;
@@ -10,16 +11,19 @@ pub mod fakes;
 mod links;
 mod payments;
 mod response;
+mod smtp;
 mod stream;
 mod wait;
 
 pub use accounts::{TestBrandOwner, TestUser};
-pub use app::TestApp;
+pub use app::{TestApp, bind_listener};
+pub use authenticator::SoftwareAuthenticator;
 pub use campaigns::{CampaignBuilder, TestCampaign};
 pub use client::ApiClient;
 pub use config::get_default_variable;
 pub use database::{TestDatabase, connect_to_server, create_database_if_absent};
 pub use links::TestLink;
 pub use response::{TestResponse, assert_json_includes};
+pub use smtp::SmtpListener;
 pub use stream::EventStream;
 pub use wait::wait_until;

@@ -1,0 +1,6 @@
+mod code_limits;
+mod passkeys;
+mod payout_email;
+mod profile;
+mod sessions;
+mod sign_in;
