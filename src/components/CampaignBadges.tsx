@@ -10,11 +10,14 @@ import { StatusBadge } from './StatusBadge';
 export type CampaignBadgeFields = Pick<Campaign, 'cookieDays' | 'currency'> &
   Partial<Pick<Campaign, 'paymentRecord' | 'linkId'>>;
 
-/** A campaign's payment record, its cookie window and whether the user has joined it. */
+/** A campaign's payment record, in at most three badges so that they fit on one line. */
 export function CampaignBadges({ campaign }: { campaign: CampaignBadgeFields }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatPercent } = useFormatters();
   const { isFunded, approvalRate = null, earningsPer100Clicks } = campaign.paymentRecord ?? {};
+  const highlight = earningsPer100Clicks
+    ? t('discover.badges.earnings', { amount: formatMoney(earningsPer100Clicks, campaign.currency) })
+    : t('discover.badges.cookie', { count: campaign.cookieDays });
 
   return (
     <View style={styles.badges}>
@@ -28,18 +31,11 @@ export function CampaignBadges({ campaign }: { campaign: CampaignBadgeFields }):
             : t('discover.badges.approvalRate', { rate: formatPercent(approvalRate * 100, 0) })
         }
       />
-      <StatusBadge
-        label={
-          earningsPer100Clicks
-            ? t('discover.badges.earnings', {
-                amount: formatMoney(earningsPer100Clicks, campaign.currency),
-              })
-            : t('discover.badges.cookie', { count: campaign.cookieDays })
-        }
-      />
       {campaign.linkId ? (
         <StatusBadge label={t('discover.badges.joined')} tone="primary" icon="check" />
-      ) : null}
+      ) : (
+        <StatusBadge label={highlight} />
+      )}
     </View>
   );
 }

@@ -12,7 +12,7 @@ import { Text } from './Text';
 
 export const CHART_HEIGHT = 208;
 /** The chart's own padding, which is cancelled so that the plot aligns with the screen margins. */
-const CHART_PADDING = { left: 10, right: 12 };
+const CHART_PADDING = { left: 10, right: 4 };
 /** The top of the axis relative to the highest point, which leaves room for that point's tooltip. */
 const AXIS_MAX_RATIO = 1.2;
 /** A lower maximum would give fractional ticks. */

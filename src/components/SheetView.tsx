@@ -145,6 +145,7 @@ const createStyles = defineStyles(({ colors }) => ({
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,
     backgroundColor: colors.surface,
+    boxShadow: `0 -1px 0 ${colors.outline}`,
     pointerEvents: 'none',
   },
   handle: {
