@@ -2,6 +2,7 @@
 //!
 //! Dependencies point one way: routes, jobs and cli call services, and services use entities.
 
+pub mod audit;
 pub mod auth;
 pub mod billing;
 pub mod blocking;

@@ -1,5 +1,7 @@
 //! The commands of the `vouchmint` binary.
 
+mod audit;
+mod conversion;
 mod funding;
 mod payout;
 mod plan;
@@ -41,6 +43,11 @@ enum Command {
 
 #[derive(Parser)]
 pub enum OperatorCommand {
+    /// Recompute every balance and counter from its source rows, and list each mismatch
+    Audit,
+    /// Correct conversions
+    #[command(subcommand)]
+    Conversion(conversion::ConversionCommand),
     /// Record the results of brands' bank transfers, and refunds
     #[command(subcommand)]
     Funding(funding::FundingCommand),
@@ -76,6 +83,8 @@ impl Cli {
 impl OperatorCommand {
     pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
         match self {
+            Self::Audit => audit::run_audit(state, output).await,
+            Self::Conversion(command) => command.run(state, output).await,
             Self::Funding(command) => command.run(state, output).await,
             Self::Payout(command) => command.run(state, output).await,
             Self::Plan(command) => command.run(state, output).await,

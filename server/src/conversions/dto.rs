@@ -1,9 +1,11 @@
 use chrono::{DateTime, Utc};
+use sea_orm::ActiveEnum;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
-use crate::entities::conversion::{CancellationCause, ConversionSource};
+use super::queries::ConversionDetails;
+use crate::entities::conversion::{CancellationCause, ConversionSource, ConversionState};
 use crate::money::{Amount, Currency};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
@@ -13,6 +15,21 @@ pub enum ConversionStatus {
     Approved,
     Rejected,
     Paid,
+}
+
+impl ConversionStatus {
+    /// Returns `None` for a voided conversion.
+    pub fn from_state(state: ConversionState) -> Option<Self> {
+        use ConversionState::*;
+
+        match state {
+            Received | Pending => Some(Self::Pending),
+            AwaitingFunds | Available | Processing => Some(Self::Approved),
+            Rejected => Some(Self::Rejected),
+            Paid => Some(Self::Paid),
+            Voided => None,
+        }
+    }
 }
 
 #[derive(Debug, Deserialize, IntoParams)]
@@ -83,4 +100,55 @@ pub struct ConversionResponse {
     /// The operator's text, or `promoter_deleted` or `brand_deleted`.
     #[schema(required)]
     pub void_reason: Option<String>,
+}
+
+impl ConversionResponse {
+    pub fn for_brand(details: ConversionDetails) -> Self {
+        let conversion = details.conversion;
+        let to_amount = |value| Amount::new(value, conversion.currency);
+        let is_voided = conversion.state == ConversionState::Voided;
+        let status_before_voiding = match conversion.approved_at {
+            Some(_) => ConversionStatus::Approved,
+            None => ConversionStatus::Pending,
+        };
+        let cause_name = conversion.cancellation_cause.map(|cause| cause.to_value());
+        Self {
+            id: conversion.id,
+            campaign_id: conversion.campaign_id,
+            campaign_title: details.campaign_title,
+            brand_name: details.brand_name,
+            link_id: conversion.link_id,
+            link_code: details.link_code,
+            promoter_id: (!details.is_promoter_deleted).then_some(conversion.promoter_id),
+            promoter_name: details.promoter_name,
+            source: conversion.source,
+            order_ref: Some(conversion.order_ref),
+            sale_amount: conversion.sale_amount.map(to_amount),
+            refunded_amount: to_amount(conversion.refunded_amount),
+            commission: to_amount(conversion.commission),
+            currency: conversion.currency,
+            status: ConversionStatus::from_state(conversion.state).unwrap_or(status_before_voiding),
+            awaiting_funds: conversion.state == ConversionState::AwaitingFunds,
+            occurred_at: conversion.occurred_at,
+            approvable_at: conversion.approvable_at,
+            approved_at: conversion.approved_at,
+            cancellation_cause: conversion.cancellation_cause,
+            rejection_reason: conversion
+                .cancellation_reason
+                .clone()
+                .filter(|_| !is_voided),
+            voided_at: conversion.cancelled_at.filter(|_| is_voided),
+            void_reason: conversion
+                .cancellation_reason
+                .or(cause_name)
+                .filter(|_| is_voided),
+        }
+    }
+
+    pub fn for_promoter(details: ConversionDetails) -> Self {
+        Self {
+            order_ref: None,
+            ..Self::for_brand(details)
+        }
+    }
 }

@@ -4,8 +4,11 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::dto::{PostbackRequest, PostbackResponse, RefundRequest};
-use crate::error::{ApiError, ApiResult};
+use super::dto::{PostbackOutcome, PostbackRequest, PostbackResponse, RefundRequest};
+use super::parameters::Parameters;
+use super::{refunds, service};
+use crate::entities::postback_log_entry::PostbackResult;
+use crate::error::ApiResult;
 use crate::http::{Json, Path};
 use crate::state::AppState;
 
@@ -20,16 +23,27 @@ pub fn router() -> OpenApiRouter<AppState> {
     post,
     path = "/postback/{campaignId}",
     params(("campaignId" = Uuid, Path)),
-    request_body = PostbackRequest,
+    request_body(content(
+        (PostbackRequest = "application/json"),
+        (PostbackRequest = "application/x-www-form-urlencoded"),
+    )),
     security(()),
-    responses((status = CREATED, body = PostbackResponse)),
+    responses(
+        (status = CREATED, body = PostbackResponse),
+        (status = OK, description = "A duplicate or a test", body = PostbackOutcome),
+    ),
 )]
 async fn receive_postback(
-    State(_state): State<AppState>,
-    Path(_id): Path<Uuid>,
-    Json(_request): Json<PostbackRequest>,
-) -> ApiResult<(StatusCode, Json<PostbackResponse>)> {
-    Err(ApiError::not_found())
+    State(state): State<AppState>,
+    Path(campaign_id): Path<Uuid>,
+    parameters: Parameters,
+) -> ApiResult<(StatusCode, Json<PostbackOutcome>)> {
+    let outcome = service::process_postback(&state, campaign_id, &parameters).await?;
+    let status = match outcome.get_result() {
+        PostbackResult::Created => StatusCode::CREATED,
+        _ => StatusCode::OK,
+    };
+    Ok((status, Json(outcome)))
 }
 
 /// Applies a refund to a pending conversion, once per `refundRef`.
@@ -37,14 +51,19 @@ async fn receive_postback(
     post,
     path = "/postback/{campaignId}/refund",
     params(("campaignId" = Uuid, Path)),
-    request_body = RefundRequest,
+    request_body(content(
+        (RefundRequest = "application/json"),
+        (RefundRequest = "application/x-www-form-urlencoded"),
+    )),
     security(()),
     responses((status = OK, body = PostbackResponse)),
 )]
 async fn receive_refund(
-    State(_state): State<AppState>,
-    Path(_id): Path<Uuid>,
-    Json(_request): Json<RefundRequest>,
+    State(state): State<AppState>,
+    Path(campaign_id): Path<Uuid>,
+    parameters: Parameters,
 ) -> ApiResult<Json<PostbackResponse>> {
-    Err(ApiError::not_found())
+    Ok(Json(
+        refunds::process_refund(&state, campaign_id, &parameters).await?,
+    ))
 }

@@ -2,6 +2,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use crate::conversions::dto::ConversionResponse;
 use crate::money::{Amount, Currency, DecimalInput};
 
 #[derive(Deserialize, ToSchema)]
@@ -32,4 +33,16 @@ pub struct SalePreviewResponse {
     pub sale_amount: Option<Amount>,
     pub commission: Amount,
     pub currency: Currency,
+}
+
+impl From<ConversionResponse> for SalePreviewResponse {
+    fn from(conversion: ConversionResponse) -> Self {
+        Self {
+            link_code: conversion.link_code,
+            promoter_name: conversion.promoter_name,
+            sale_amount: conversion.sale_amount,
+            commission: conversion.commission,
+            currency: conversion.currency,
+        }
+    }
 }

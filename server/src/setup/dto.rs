@@ -3,7 +3,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::entities::postback_log_entry::PostbackResult;
+use crate::entities::campaign;
+use crate::entities::postback_log_entry::{self, PostbackResult};
+use crate::postbacks::TEST_CLICK_ID;
+use crate::state::AppState;
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -42,4 +45,37 @@ pub struct PostbackLogEntryResponse {
     #[schema(required)]
     pub error_message: Option<String>,
     pub received_at: DateTime<Utc>,
+}
+
+impl SetupResponse {
+    pub fn new(state: &AppState, campaign: campaign::Model) -> Self {
+        let postback_url = state
+            .config
+            .build_public_url(&format!("/postback/{}", campaign.id));
+        Self {
+            refund_url: format!("{postback_url}/refund"),
+            postback_url,
+            script_url: state.config.build_public_url("/track.js"),
+            secret: campaign.secret,
+            test_click_id: TEST_CLICK_ID,
+            previous_secret_expires_at: campaign
+                .previous_secret_expires_at
+                .filter(|&expires_at| expires_at > state.clock.now()),
+            wrong_secret_seen_at: campaign.wrong_secret_seen_at,
+        }
+    }
+}
+
+impl From<postback_log_entry::Model> for PostbackLogEntryResponse {
+    fn from(entry: postback_log_entry::Model) -> Self {
+        Self {
+            id: entry.id,
+            result: entry.result,
+            is_test: entry.is_test,
+            order_ref: entry.order_ref,
+            error_code: entry.error_code,
+            error_message: entry.error_message,
+            received_at: entry.received_at,
+        }
+    }
 }

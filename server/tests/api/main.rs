@@ -3,6 +3,12 @@
 mod accounts;
 mod billing;
 mod brands;
+mod conversions;
+mod ledger;
 mod links;
 mod logos;
+mod notifications;
 mod platform;
+mod postbacks;
+mod sales;
+mod setup;

@@ -1,0 +1,4 @@
+mod approval;
+mod budget;
+mod lists;
+mod voiding;
