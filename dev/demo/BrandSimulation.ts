@@ -1,6 +1,3 @@
-import { openAsBlob } from 'node:fs';
-import path from 'node:path';
-
 import { Decimal } from 'decimal.js';
 
 import type { Campaign } from '@/api/types';
@@ -8,6 +5,7 @@ import { DEFAULT_CURRENCY } from '@/constants/currencies';
 
 import type { Account, BrandOwner, Scenario } from '../scenario';
 import type { DemoBrand, DemoCampaign } from './brands';
+import { readLogo } from './logos';
 import type { DemoPromoter } from './promoters';
 import { simulateTraffic, type DemoReferral, type SimulatedDay } from './traffic';
 
@@ -16,15 +14,6 @@ const DEFAULT_LAST_RENEWED_DAYS_AGO = 9;
 const FUNDING_INTERVAL_DAYS = 14;
 const DEFAULT_LAST_FUNDED_DAYS_AGO = 1;
 const FUNDING_STEP = 50;
-
-export async function uploadLogo(owner: Account, logoFile: string): Promise<void> {
-  const body = new FormData();
-  body.append(
-    'file',
-    await openAsBlob(path.join(__dirname, 'logos', logoFile), { type: 'image/png' }),
-  );
-  await owner.api.put('/me/brand/logo', { body });
-}
 
 /** Whether an event that repeats every `intervalDays` until `lastDaysAgo` falls on `daysAgo`. */
 function isDue(daysAgo: number, lastDaysAgo: number, intervalDays: number): boolean {
@@ -43,7 +32,7 @@ export class BrandSimulation {
 
   static async create(scenario: Scenario, demoBrand: DemoBrand): Promise<BrandSimulation> {
     const owner = await scenario.createBrandOwner({ ...demoBrand.owner, brand: demoBrand.details });
-    if (demoBrand.logoFile) await uploadLogo(owner, demoBrand.logoFile);
+    if (demoBrand.logoFile) await scenario.uploadLogo(owner, await readLogo(demoBrand.logoFile));
     const campaigns = new Map<DemoCampaign, Campaign>();
     for (const demoCampaign of demoBrand.campaigns) {
       campaigns.set(demoCampaign, await scenario.createCampaign(owner, demoCampaign.fields));

@@ -19,7 +19,6 @@ export interface DemoCampaign {
 export interface DemoBrand {
   owner: UserOptions & { email: string };
   details: CreateBrandRequest;
-  /** A PNG file in `logos/`, rendered from the SVG file beside it. */
   logoFile?: string;
   campaigns: DemoCampaign[];
   lastFundedDaysAgo?: number;

@@ -3,7 +3,7 @@ import type { Funding } from '@/api/types';
 import type { PayoutMode } from '../server/state';
 import type { Fetch } from './fetchAdapter';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface ServerConnection {
   baseUrl: string;

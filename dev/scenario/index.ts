@@ -125,6 +125,12 @@ export class Scenario extends ServerControls {
     return { ...owner, brand: hasPlan ? await this.purchasePlan(owner) : brand };
   }
 
+  uploadLogo(owner: Account, image: Blob): Promise<Brand> {
+    const body = new FormData();
+    body.append('file', image);
+    return owner.api.put('/me/brand/logo', { body });
+  }
+
   /** Activates the owner's plan for 30 days. */
   purchasePlan(owner: Account): Promise<Brand> {
     return owner.api.post('/billing/receipts', {

@@ -14,6 +14,7 @@ const REFUSALS = {
   brand_exists: [409, 'This account already has a brand.'],
   receipt_in_use: [409, 'This purchase belongs to another brand.'],
   link_codes_not_accepted: [409, 'Turn on sales by code for this campaign first.'],
+  sale_campaign_not_active: [409, 'Publish this campaign to record sales.'],
   campaign_archived: [409, 'An archived campaign can’t be changed.'],
   campaign_not_active: [409, 'This campaign isn’t active.'],
   budget_cap_reached: [409, 'This month’s budget has been reached. Raise the cap to publish.'],

@@ -31,7 +31,6 @@ export type Terms = Pick<Campaign, 'commissionValue' | 'cookieDays' | 'holdDays'
 export interface Tracking {
   secret: string;
   previousSecret: { value: string; expiresAt: string } | null;
-  testClickId: string;
   wrongSecretSeenAt: string | null;
   log: PostbackLogEntry[];
 }
@@ -83,8 +82,8 @@ export interface ConversionRow extends Pick<
 
 export interface WithdrawalRow extends Withdrawal {
   conversions: ConversionRow[];
-  /** The provider paid and then timed out, so no later attempt can fail. */
-  wasPaidByProvider: boolean;
+  /** Set when the provider paid and then timed out, so the retry cannot fail. */
+  retryAt: string | null;
 }
 
 export interface Stream {

@@ -8,6 +8,7 @@ import type { CampaignRow, State, Terms, Tracking } from '../state';
 import { announceCampaignChange, listNotifications, notifyOwner } from './notifications';
 import { getBudget } from './statistics';
 
+export const TEST_CLICK_ID = '00000000-0000-4000-8000-000000007e57';
 const BUDGET_WARNING_FRACTION = 0.8;
 
 export function generateSecret(): string {

@@ -6,7 +6,7 @@ import type { Brand, NotificationKind } from '@/api/types';
 import { calculatePercentCommission, roundMoney } from '@/utils/money';
 
 import { refuseRequest } from '../errors';
-import type { CampaignRow, ConversionRow, ConversionState, LinkRow, State } from '../state';
+import type { CampaignRow, ConversionRow, ConversionState, LinkRow, State, Terms } from '../state';
 import { enforceBudget } from './campaigns';
 import { filterByState } from './money';
 import { notifyOwner, notifyPromoter, notifyUser, publishConversionChange } from './notifications';
@@ -31,10 +31,10 @@ export function findOrder(
 }
 
 export function calculateCommission(
-  { link, terms }: Attribution,
+  { commissionType, currency }: CampaignRow,
+  terms: Terms,
   saleAmount: string | null,
 ): string {
-  const { commissionType, currency } = link.campaign;
   return commissionType === 'percent'
     ? calculatePercentCommission(saleAmount ?? '0', terms.commissionValue, currency)
     : terms.commissionValue;
@@ -60,7 +60,7 @@ export function recordConversion(state: State, sale: Sale): ConversionRow {
     ...sale,
     id: randomUUID(),
     state: 'pending',
-    commission: calculateCommission(sale, sale.saleAmount),
+    commission: calculateCommission(campaign, sale.terms, sale.saleAmount),
     currency: campaign.currency,
     refundedAmount: roundMoney('0', campaign.currency),
     refundRefs: [],

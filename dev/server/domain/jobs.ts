@@ -8,24 +8,26 @@ import { notifyUser, publishTopics } from './notifications';
 import { addTime } from './time';
 
 const GRACE_DAYS = 7;
+const PAYOUT_RETRY_SECONDS = 10;
 
 export function isInProgress({ status }: WithdrawalRow): boolean {
   return status === 'requested' || status === 'processing';
 }
 
 function sendPayout(state: State, withdrawal: WithdrawalRow): void {
-  const { promoterId, amount, currency } = withdrawal;
-  if (state.payoutMode === 'payThenTimeOut' && !withdrawal.wasPaidByProvider) {
-    withdrawal.wasPaidByProvider = true;
+  const { promoterId, amount, currency, retryAt } = withdrawal;
+  if (retryAt && state.now < retryAt) return;
+  if (!retryAt && state.payoutMode === 'payThenTimeOut') {
+    withdrawal.retryAt = addTime(state.now, PAYOUT_RETRY_SECONDS, 'seconds');
     withdrawal.status = 'processing';
     publishTopics(state, promoterId, ['earnings']);
+    return;
   }
-  if (state.payoutMode === 'payThenTimeOut') return;
 
-  const isPaid = withdrawal.wasPaidByProvider || state.payoutMode === 'complete';
+  const isPaid = retryAt !== null || state.payoutMode === 'complete';
   withdrawal.status = isPaid ? 'paid' : 'failed';
   withdrawal.providerRef = isPaid ? `payout_${withdrawal.id}` : null;
-  withdrawal.failureReason = isPaid ? null : 'The payout account could not receive the payment.';
+  withdrawal.failureReason = isPaid ? null : 'The payout account declined the payment.';
   withdrawal.completedAt = state.now;
   for (const conversion of withdrawal.conversions)
     moveConversion(state, conversion, isPaid ? 'paid' : 'available');

@@ -139,17 +139,16 @@ export function getPaymentRecord(state: State, campaign: CampaignRow): PaymentRe
   const approvedCommission = new Decimal(sumCommission(conversions, currency, APPROVED_STATES));
   const hasRecord = decidedCount >= MIN_DECIDED_CONVERSIONS;
 
+  // Before the first approval, a percent stands for the commission on a sale of 100.
   const typicalCommission =
-    campaign.commissionType === 'fixed'
-      ? campaign.commissionValue
-      : approvedCommission.div(approvedCount || 1);
+    campaign.commissionType === 'percent' && approvedCount > 0
+      ? approvedCommission.div(approvedCount)
+      : campaign.commissionValue;
   const { pending, shortfall } = getBrandBalance(state, brand, currency);
   const unreservedFunds = getUnreservedFunds(state, brand, currency);
   return {
     isFunded:
-      !isPositiveAmount(shortfall) &&
-      isPositiveAmount(unreservedFunds) &&
-      Decimal.add(pending, typicalCommission).lte(unreservedFunds),
+      !isPositiveAmount(shortfall) && Decimal.add(pending, typicalCommission).lte(unreservedFunds),
     approvalRate: hasRecord ? approvedCount / decidedCount : null,
     earningsPer100Clicks:
       hasRecord && clicks.length > 0

@@ -93,12 +93,13 @@ export const campaignHandlers: Handlers = {
       const isRanked = query.sort === 'earnings' && campaign.currency === currency;
       return isRanked ? Number(getPaymentRecord(state, campaign).earningsPer100Clicks) : -1;
     };
+    const words = query.query?.split(/\s+/) ?? [];
     const campaigns = state.campaigns
       .filter(({ status }) => status === 'active')
       .filter(({ category }) => !query.category || category === query.category)
       .filter(({ brandId }) => !query.brandId || brandId === query.brandId)
       .filter(({ title, description, brand }) =>
-        matchesSearch(`${title}\n${description}\n${brand.name}`, query.query ?? ''),
+        words.every((word) => matchesSearch(`${title} ${description} ${brand.name}`, word)),
       )
       .sort(
         (first, second) =>
@@ -136,7 +137,6 @@ export const campaignHandlers: Handlers = {
       tracking: {
         secret: generateSecret(),
         previousSecret: null,
-        testClickId: randomUUID(),
         wrongSecretSeenAt: null,
         log: [],
       },

@@ -44,7 +44,7 @@ function parseSale(
 ): Attribution & { saleAmount: string | null } {
   const campaign = requireOwnCampaign(request);
   if (!campaign.acceptsLinkCodes) refuseRequest('link_codes_not_accepted');
-  if (campaign.status !== 'active') refuseRequest('campaign_not_active');
+  if (campaign.status !== 'active') refuseRequest('sale_campaign_not_active');
   const link = findLinkByCode(request.state, body.linkCode);
   if (link?.campaign !== campaign)
     refuseField('linkCode', 'No promoter of this campaign has this code.');
@@ -84,13 +84,12 @@ export const conversionHandlers: Handlers = {
   },
 
   'POST /campaigns/{id}/sales/preview': (request) => {
-    const sale = parseSale(request, request.body);
-    const { link, saleAmount } = sale;
+    const { link, terms, saleAmount } = parseSale(request, request.body);
     return {
       linkCode: link.code,
       promoterName: link.promoter.displayName,
       saleAmount,
-      commission: calculateCommission(sale, saleAmount),
+      commission: calculateCommission(link.campaign, terms, saleAmount),
       currency: link.campaign.currency,
     };
   },

@@ -32,11 +32,7 @@ import { parsePositiveAmount } from '../validation';
 const WITHDRAWAL_MINIMUM = '10';
 const NO_BLOCK = { withdrawalBlockReason: null, nextWithdrawalAt: null, amountNeeded: null };
 
-function toWithdrawal({
-  conversions,
-  wasPaidByProvider,
-  ...withdrawal
-}: WithdrawalRow): Withdrawal {
+function toWithdrawal({ conversions, retryAt, ...withdrawal }: WithdrawalRow): Withdrawal {
   return withdrawal;
 }
 
@@ -92,7 +88,7 @@ function createWithdrawal(request: BaseRequest, { amount, currency }: Money): Wi
     providerRef: null,
     failureReason: null,
     conversions,
-    wasPaidByProvider: false,
+    retryAt: null,
   };
   state.withdrawals.unshift(withdrawal);
   for (const conversion of conversions) moveConversion(state, conversion, 'processing');

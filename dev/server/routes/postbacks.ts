@@ -6,7 +6,7 @@ import type { components } from '@/api/schema';
 import type { PostbackResult } from '@/api/types';
 import { isPositiveAmount, roundMoney } from '@/utils/money';
 
-import { getPreviousSecret, getTerms } from '../domain/campaigns';
+import { getPreviousSecret, getTerms, TEST_CLICK_ID } from '../domain/campaigns';
 import {
   calculateCommission,
   findLinkByCode,
@@ -25,18 +25,25 @@ import { toBrandConversion } from '../responses';
 import type { CampaignRow, ConversionRow, State } from '../state';
 import { isDecimal } from '../validation';
 
-type PostbackBody = components['schemas']['PostbackRequest'];
-type RefundBody = components['schemas']['RefundRequest'];
+type Schemas = components['schemas'];
+type PostbackBody = Schemas['PostbackRequest'];
+type ConversionOutcome = Outcome<Schemas['PostbackResponse']>;
 
 interface PostbackRequest<Body> extends BaseRequest {
   path: { campaignId: string };
   body: Body;
 }
 
-interface Outcome {
+interface Outcome<Response> {
   result: PostbackResult;
-  /** Absent for a test postback. */
-  conversion?: ConversionRow;
+  response: Response;
+}
+
+function createOutcome(result: PostbackResult, conversion: ConversionRow): ConversionOutcome {
+  return {
+    result,
+    response: { ...toBrandConversion(conversion), duplicate: result === 'duplicate' },
+  };
 }
 
 function refusePostback(code: string, message: string): never {
@@ -62,7 +69,7 @@ function findAttribution(
       );
     const link = findLinkByCode(state, linkCode);
     if (link?.campaign !== campaign)
-      refusePostback('link_not_found', `linkCode ${linkCode} is not a link of this campaign`);
+      refusePostback('link_code_not_found', `linkCode ${linkCode} is not a link of this campaign`);
     return { link, channel: 'code', terms: getTerms(campaign) };
   }
 
@@ -81,10 +88,14 @@ function findAttribution(
   return refusePostback('click_not_found', `clickId ${clickId} is not a click of this campaign`);
 }
 
-function applyPostback(state: State, campaign: CampaignRow, body: PostbackBody): Outcome {
-  const { currency, status, tracking } = campaign;
+function applyPostback(
+  state: State,
+  campaign: CampaignRow,
+  body: PostbackBody,
+): Outcome<Schemas['PostbackOutcome']> {
+  const { currency, status } = campaign;
   const original = findOrder(state, campaign, body.orderRef);
-  if (original && !body.test) return { result: 'duplicate', conversion: original };
+  if (original && !body.test) return createOutcome('duplicate', original);
 
   if (body.currency && body.currency.toUpperCase() !== currency) {
     refusePostback('currency_mismatch', `currency must be ${currency}, got ${body.currency}`);
@@ -93,27 +104,33 @@ function applyPostback(state: State, campaign: CampaignRow, body: PostbackBody):
     refusePostback('sale_amount_required', 'saleAmount is required for a percent commission');
   }
   const saleAmount = body.saleAmount ? parseAmount('saleAmount', body.saleAmount, currency) : null;
-  if (body.test && body.clickId === tracking.testClickId) return { result: 'validated' };
+  if (status === 'paused' || status === 'archived') {
+    refusePostback('campaign_not_active', `the campaign's status must be active, got ${status}`);
+  }
 
-  if (status !== 'active')
-    refusePostback('campaign_not_active', `campaign status must be active, got ${status}`);
-  const attribution = findAttribution(state, campaign, body);
-  if (body.test) return { result: 'validated' };
-  const conversion = recordConversion(state, {
-    ...attribution,
-    orderRef: body.orderRef,
-    saleAmount,
-    source: 'postback',
-  });
-  return { result: 'created', conversion };
+  if (body.test) {
+    const terms =
+      body.clickId === TEST_CLICK_ID ? campaign : findAttribution(state, campaign, body).terms;
+    const commission = calculateCommission(campaign, terms, saleAmount);
+    return {
+      result: 'validated',
+      response: { test: true, duplicate: Boolean(original), commission, currency },
+    };
+  }
+  const sale = { ...findAttribution(state, campaign, body), orderRef: body.orderRef, saleAmount };
+  return createOutcome('created', recordConversion(state, { ...sale, source: 'postback' }));
 }
 
-function applyRefund(state: State, campaign: CampaignRow, body: RefundBody): Outcome {
+function applyRefund(
+  state: State,
+  campaign: CampaignRow,
+  body: Schemas['RefundRequest'],
+): ConversionOutcome {
   const { currency } = campaign;
   const conversion =
     findOrder(state, campaign, body.orderRef) ??
     refusePostback('order_not_found', `orderRef ${body.orderRef} has no conversion`);
-  if (conversion.refundRefs.includes(body.refundRef)) return { result: 'duplicate', conversion };
+  if (conversion.refundRefs.includes(body.refundRef)) return createOutcome('duplicate', conversion);
   requirePending(conversion);
 
   const refundable = getExcess(conversion.saleAmount ?? '0', conversion.refundedAmount, currency);
@@ -125,12 +142,12 @@ function applyRefund(state: State, campaign: CampaignRow, body: RefundBody): Out
   conversion.refundedAmount = sumAmounts([conversion.refundedAmount, amount], currency);
   const remainder = getExcess(refundable, amount, currency);
   if (isPositiveAmount(remainder)) {
-    conversion.commission = calculateCommission(conversion, remainder);
+    conversion.commission = calculateCommission(campaign, conversion.terms, remainder);
     publishConversionChange(state, conversion.link);
   } else {
     rejectConversion(state, conversion, null);
   }
-  return { result: 'refunded', conversion };
+  return createOutcome('refunded', conversion);
 }
 
 function authenticateCampaign({
@@ -151,10 +168,10 @@ function authenticateCampaign({
 }
 
 /** Authenticates the request, applies it, and adds the outcome to the campaign's log. */
-function handlePostback<Body extends PostbackBody>(
+function handlePostback<Body extends PostbackBody, Response>(
   request: PostbackRequest<Body>,
-  applyBody: (state: State, campaign: CampaignRow, body: Body) => Outcome,
-): components['schemas']['PostbackResponse'] | Response {
+  applyBody: (state: State, campaign: CampaignRow, body: Body) => Outcome<Response>,
+): Response {
   const { state } = request;
   const campaign = authenticateCampaign(request);
   // A form sends `test` as text, and JSON may send `orderRef` as a number.
@@ -172,10 +189,8 @@ function handlePostback<Body extends PostbackBody>(
     receivedAt: state.now,
   };
   try {
-    const { result, conversion } = applyBody(state, campaign, body);
+    const { result, response } = applyBody(state, campaign, body);
     campaign.tracking.log.unshift({ ...entry, result });
-    if (!conversion) return request.context.json({ test: true });
-    const response = { ...toBrandConversion(conversion), duplicate: result === 'duplicate' };
     return result === 'created' ? markCreated(request, response) : response;
   } catch (error) {
     if (error instanceof Refusal) {

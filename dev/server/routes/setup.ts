@@ -1,7 +1,7 @@
 import type { Setup } from '@/api/types';
 
 import { requireOwnCampaign, type ResourceRequest } from '../access';
-import { generateSecret, getPreviousSecret } from '../domain/campaigns';
+import { generateSecret, getPreviousSecret, TEST_CLICK_ID } from '../domain/campaigns';
 import { addTime } from '../domain/time';
 import { createPage, type Handlers } from '../http';
 
@@ -16,7 +16,7 @@ function getSetup(request: ResourceRequest): Setup {
     refundUrl: `${state.publicUrl}/postback/${id}/refund`,
     scriptUrl: `${state.publicUrl}/track.js`,
     secret: tracking.secret,
-    testClickId: tracking.testClickId,
+    testClickId: TEST_CLICK_ID,
     previousSecretExpiresAt: getPreviousSecret(state, tracking)?.expiresAt ?? null,
     wrongSecretSeenAt: tracking.wrongSecretSeenAt,
   };
