@@ -2,7 +2,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpo } from './expo';
+import { exportApp } from './expo';
 import { runScript } from './processes';
 import { ROOT_DIRECTORY } from './settings';
 
@@ -38,10 +38,9 @@ function checkBundle(platform: Platform): void {
 
 runScript(async (signal) => {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  const env = { EXPO_PUBLIC_API_URL: 'https://api.vouchmint.example' };
-  await runExpo(
-    ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...platformArgs],
-    env,
+  await exportApp(
+    ['--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...platformArgs],
+    'https://api.vouchmint.example',
     signal,
   );
   PLATFORMS.forEach(checkBundle);
