@@ -19,3 +19,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   useBottomSheetInternal: () => null,
 }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
+jest.mock('expo-camera', () => {
+  const permissionState = [{ granted: false, canAskAgain: true }, jest.fn(), jest.fn()];
+  return { CameraView: 'CameraView', useCameraPermissions: jest.fn(() => permissionState) };
+});
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

@@ -8,6 +8,7 @@ import { Button } from '@/components/Button';
 import { DailyStatsChartSkeleton } from '@/components/DailyStatsChart';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryContent } from '@/components/QueryContent';
+import { DEFAULT_DAY_COUNT } from '@/hooks/usePeriodOptions';
 import type { RootScreenProps } from '@/navigation/types';
 import { canRecordSale } from '@/utils/campaign';
 
@@ -22,8 +23,6 @@ import { SectionChips } from './SectionChips';
 import type { SectionList } from './sections';
 import { useSetupSection } from './setup/useSetupSection';
 import { StatusNotice } from './StatusNotice';
-
-const DEFAULT_DAY_COUNT = 30;
 
 export function CampaignDashboardScreen(props: RootScreenProps<'CampaignDashboard'>): ReactElement {
   // A notification can point the open screen at another campaign, which must not inherit its state.

@@ -1,12 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { MetricsSurface } from '@/components/MetricsSurface';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
-import { spacing } from '@/themes';
 
 const BENEFITS = [
   { name: 'campaigns', icon: 'bullhorn-outline' },
@@ -15,11 +13,15 @@ const BENEFITS = [
   { name: 'payouts', icon: 'bank-outline' },
 ] as const;
 
-/** The case for a plan, above whichever way of getting one applies. */
-export function PaywallLayout({
-  footer,
-  children,
-}: PropsWithChildren<{ footer?: ReactNode }>): ReactElement {
+interface PaywallLayoutProps {
+  /** The way to get a plan, shown under the headline. */
+  offer?: ReactNode;
+  footer?: ReactNode;
+  /** The panel's content above the benefits. */
+  children?: ReactNode;
+}
+
+export function PaywallLayout({ offer, footer, children }: PaywallLayoutProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -30,27 +32,23 @@ export function PaywallLayout({
           <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
             {t('paywall.headline')}
           </Text>
-          <MetricsSurface style={styles.benefits}>
-            {BENEFITS.map(({ name, icon }) => (
-              <View key={name} style={styles.benefit}>
-                <Icon name={icon} size={20} color="onMetricsCardVariant" />
-                <Text color="onMetricsCard" style={styles.benefitText}>
-                  {t(`paywall.benefits.${name}`)}
-                </Text>
-              </View>
-            ))}
-          </MetricsSurface>
+          {offer}
         </>
       }
       footer={footer}
     >
       {children}
+      <RowGroup>
+        {BENEFITS.map(({ name, icon }) => (
+          <ListRow
+            key={name}
+            accessible
+            icon={icon}
+            title={t(`paywall.benefits.${name}.title`)}
+            subtitle={t(`paywall.benefits.${name}.hint`)}
+          />
+        ))}
+      </RowGroup>
     </ScrollScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  benefits: { gap: spacing.md, paddingVertical: spacing.xl },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  benefitText: { flex: 1 },
-});

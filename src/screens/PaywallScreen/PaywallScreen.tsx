@@ -39,7 +39,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     };
     return (
       <PaywallLayout>
-        <QueryContent query={query} skeleton={<ListSkeleton layout="grouped" rowCount={2} />}>
+        <QueryContent query={query} skeleton={<ListSkeleton layout="grouped" rowCount={1} />}>
           {() => null}
         </QueryContent>
       </PaywallLayout>

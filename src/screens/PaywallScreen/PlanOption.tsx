@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { MetricsSurface } from '@/components/MetricsSurface';
 import { MoneyText } from '@/components/MoneyText';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Plan } from '@/services';
-import { defineStyles, spacing, useStyles } from '@/themes';
+import { radii, spacing } from '@/themes';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 interface PlanOptionProps {
@@ -25,7 +26,9 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
+  const Surface = isSelected ? MetricsSurface : Card;
+  const color = isSelected ? 'onMetricsCard' : 'onSurface';
+  const secondaryColor = isSelected ? 'onMetricsCardVariant' : 'onSurfaceVariant';
 
   const selectPlan = (): void => {
     playSelectionHaptic();
@@ -34,29 +37,34 @@ export function PlanOption({
 
   return (
     <Touchable role="radio" aria-checked={isSelected} disabled={isDisabled} onPress={selectPlan}>
-      <Card style={[styles.card, isSelected && styles.selected]}>
-        <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'onSurfaceVariant'}
-        />
-        <Text variant="section" style={styles.name}>
-          {plan.name}
-        </Text>
-        <View style={styles.price}>
-          <MoneyText variant="figureSmall" amount={plan.price} currency={plan.currency} />
-          <Text variant="caption" color="onSurfaceVariant">
-            {t('paywall.perMonth')}
+      <Surface style={styles.surface}>
+        <View style={styles.body}>
+          <Text variant="bodyStrong" color={secondaryColor}>
+            {plan.name}
           </Text>
+          <View style={styles.price}>
+            <MoneyText variant="title" color={color} amount={plan.price} currency={plan.currency} />
+            <Text color={secondaryColor} style={styles.period}>
+              {t('paywall.perMonth')}
+            </Text>
+          </View>
         </View>
-      </Card>
+        <Icon name={isSelected ? 'check-circle' : 'circle-outline'} size={26} color={color} />
+      </Surface>
     </Touchable>
   );
 }
 
-const createStyles = defineStyles(({ colors }) => ({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  selected: { borderColor: colors.primary, borderWidth: 2, padding: spacing.card - 1 },
-  name: { flexShrink: 1 },
-  price: { alignItems: 'flex-end', marginLeft: 'auto' },
-}));
+const styles = StyleSheet.create({
+  surface: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xl,
+    borderRadius: radii.metricsCard,
+  },
+  body: { flex: 1 },
+  price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
+  period: { marginBottom: 2 },
+});

@@ -9,8 +9,7 @@ import { Button } from '@/components/Button';
 import { CopyField } from '@/components/CopyField';
 import { ListSkeleton } from '@/components/ListSkeleton';
 import { QueryContent } from '@/components/QueryContent';
-import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
+import { SummaryCard } from '@/components/SummaryCard';
 import { showToast } from '@/utils/toast';
 
 import { PaywallLayout } from './PaywallLayout';
@@ -32,27 +31,32 @@ export function PlanRequest({ brand }: { brand: Brand }): ReactElement {
 
   return (
     <PaywallLayout
+      offer={
+        <SummaryCard
+          icon="email-outline"
+          title={t('paywall.request.title')}
+          message={t(
+            supportEmail === null
+              ? 'paywall.request.messageWithoutEmail'
+              : 'paywall.request.message',
+          )}
+        />
+      }
       footer={
         supportEmail ? (
           <Button icon="email-outline" label={t('paywall.request.action')} onPress={openMailApp} />
         ) : null
       }
     >
-      <SectionHeader title={t('paywall.request.title')} />
       <QueryContent query={configQuery} skeleton={<ListSkeleton layout="grouped" rowCount={1} />}>
         {() => (
-          <>
-            <Text color="onSurfaceVariant">
-              {t(supportEmail ? 'paywall.request.message' : 'paywall.request.messageWithoutEmail')}
-            </Text>
-            <CopyField
-              label={t(
-                supportEmail ? 'paywall.request.supportEmail' : 'paywall.request.accountEmail',
-              )}
-              value={supportEmail ?? email}
-              hint={t('paywall.request.waiting')}
-            />
-          </>
+          <CopyField
+            label={t(
+              supportEmail ? 'paywall.request.supportEmail' : 'paywall.request.accountEmail',
+            )}
+            value={supportEmail ?? email}
+            hint={t('paywall.request.waiting')}
+          />
         )}
       </QueryContent>
     </PaywallLayout>

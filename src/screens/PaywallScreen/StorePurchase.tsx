@@ -35,9 +35,30 @@ export function StorePurchase({ plans, initialPlan }: StorePurchaseProps): React
 
   return (
     <PaywallLayout
+      offer={
+        <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
+          {plans.map((plan) => (
+            <PlanOption
+              key={plan.id}
+              plan={plan}
+              isSelected={plan.id === selectedPlan.id}
+              isDisabled={purchase.isPending}
+              onSelect={setSelectedPlan}
+            />
+          ))}
+        </View>
+      }
       footer={
         <>
-          {failureMessage ? <Banner tone="error" message={failureMessage} /> : null}
+          {failureMessage ? (
+            <Banner tone="error" message={failureMessage} />
+          ) : (
+            <Text variant="caption" color="onSurfaceVariant" align="center">
+              {t('paywall.renewalTerms', {
+                price: formatMoney(selectedPlan.price, selectedPlan.currency),
+              })}
+            </Text>
+          )}
           <Button
             label={t('paywall.subscribe')}
             requiresConnection
@@ -56,24 +77,7 @@ export function StorePurchase({ plans, initialPlan }: StorePurchaseProps): React
           />
         </>
       }
-    >
-      <View role="radiogroup" aria-label={t('paywall.plans')} style={styles.plans}>
-        {plans.map((plan) => (
-          <PlanOption
-            key={plan.id}
-            plan={plan}
-            isSelected={plan.id === selectedPlan.id}
-            isDisabled={purchase.isPending}
-            onSelect={setSelectedPlan}
-          />
-        ))}
-      </View>
-      <Text variant="caption" color="onSurfaceVariant" align="center">
-        {t('paywall.renewalTerms', {
-          price: formatMoney(selectedPlan.price, selectedPlan.currency),
-        })}
-      </Text>
-    </PaywallLayout>
+    />
   );
 }
 

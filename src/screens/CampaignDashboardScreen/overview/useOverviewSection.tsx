@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SelectButton } from '@/components/SelectButton';
+import { usePeriodOptions } from '@/hooks/usePeriodOptions';
 
 import type { SectionContext, SectionList } from '../sections';
 import { BudgetCard } from './BudgetCard';
@@ -26,6 +27,7 @@ export function useOverviewSection(
   { stats, dayCount, onDayCountChange, renderConversion }: OverviewOptions,
 ): SectionList<Conversion> {
   const { t } = useTranslation();
+  const periodOptions = usePeriodOptions();
   const query = useCampaignConversionsQuery(campaignId, 'pending', {
     enabled: section === 'overview',
   });
@@ -47,10 +49,7 @@ export function useOverviewSection(
           trailing={
             <SelectButton
               label={t('linkStats.period')}
-              options={[7, 30, 90].map((count) => ({
-                value: count,
-                label: t('components.counts.days', { count }),
-              }))}
+              options={periodOptions}
               value={dayCount}
               onChange={onDayCountChange}
             />
