@@ -17,6 +17,7 @@ export function useUpdateMeMutation(): ApiMutation<User, UpdateUserRequest> {
     getQueryKey: () => ME_KEY,
     // The order of Discover and the withdrawal minimum depend on the profile's currency.
     invalidatedTopics: ['discover', 'earnings'],
+    scope: { id: 'updateMe' },
   });
 }
 

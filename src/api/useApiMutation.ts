@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQueryClient,
+  type MutationScope,
   type QueryKey,
   type UseMutationResult,
 } from '@tanstack/react-query';
@@ -16,12 +17,15 @@ interface ApiMutationOptions<Result, Variables> {
   /** The key of the query whose data the response replaces. */
   getQueryKey?: (result: Result, variables: Variables) => QueryKey;
   invalidatedTopics?: QueryTopic[];
+  /** Mutations with the same scope are sent one at a time, in order. */
+  scope?: MutationScope;
 }
 
 export function useApiMutation<Result, Variables = void>({
   sendRequest,
   getQueryKey,
   invalidatedTopics = [],
+  scope,
 }: ApiMutationOptions<Result, Variables>): ApiMutation<Result, Variables> {
   const client = useApiClient();
   const queryClient = useQueryClient();
@@ -29,6 +33,7 @@ export function useApiMutation<Result, Variables = void>({
   return useMutation({
     // Fail while offline. The default queues the write and sends it at some later time.
     networkMode: 'always',
+    scope,
     mutationFn: (variables) => sendRequest(client, variables),
     onSuccess: (result, variables) => {
       if (getQueryKey) {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing, type Tone } from '@/themes';
 
@@ -8,6 +8,9 @@ import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Fits a seven-figure amount as the title. */
+const MIN_TEXT_WIDTH = 136;
+
 export interface RowAppearance {
   icon: IconName;
   tone?: Tone;
@@ -15,14 +18,14 @@ export interface RowAppearance {
 
 interface DetailRowProps extends RowAppearance {
   title: string;
-  /** An amount or a badge at the end of the title's line, or under a title that fills the line. */
+  /** An amount or a badge. */
   trailing: ReactNode;
   /** Caption lines under the title; empty ones are omitted. */
   details: (string | false | null | undefined)[];
   onPress?: () => void;
 }
 
-/** A row for money: unlike `ListRow`, it never narrows its text to make room for `trailing`. */
+/** Unlike in `ListRow`, a wide `trailing` moves under the text instead of narrowing it. */
 export function DetailRow({
   icon,
   tone,
@@ -31,21 +34,20 @@ export function DetailRow({
   details,
   onPress,
 }: DetailRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       <IconCircle icon={icon} tone={tone} />
       <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <Text variant="row" style={styles.title}>
-            {title}
-          </Text>
-          {trailing}
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="row">{title}</Text>
+          {details.filter(Boolean).map((line, index) => (
+            <Text key={index} variant="caption" color="onSurfaceVariant">
+              {line}
+            </Text>
+          ))}
         </View>
-        {details.filter(Boolean).map((line, index) => (
-          <Text key={index} variant="caption" color="onSurfaceVariant">
-            {line}
-          </Text>
-        ))}
+        {trailing}
       </View>
     </>
   );
@@ -69,12 +71,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.md,
   },
-  body: { flex: 1 },
-  titleLine: {
+  body: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -42,7 +42,12 @@ export function PromoterEarnings({ viewSwitch }: { viewSwitch?: ReactNode }): Re
         { label: t('earnings.pending'), amount: balance?.pending },
         { label: t('earnings.paid'), amount: balance?.paid },
       ]}
-      action={<WithdrawAction earnings={earningsQuery.data} />}
+      action={
+        <WithdrawAction
+          earnings={earningsQuery.data}
+          selectedCurrency={currencySelection.currency}
+        />
+      }
       historyTitle={t('earnings.history.title')}
       historyQuery={withdrawalsQuery}
       statementKinds={['withdrawals', 'promoter_conversions']}

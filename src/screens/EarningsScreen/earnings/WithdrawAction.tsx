@@ -23,7 +23,13 @@ function useBlockMessage(earnings: Earnings | undefined): string | undefined {
   });
 }
 
-export function WithdrawAction({ earnings }: { earnings?: Earnings }): ReactElement {
+interface WithdrawActionProps {
+  earnings: Earnings | undefined;
+  /** Its amount is named first. */
+  selectedCurrency: string;
+}
+
+export function WithdrawAction({ earnings, selectedCurrency }: WithdrawActionProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoneyList } = useFormatters();
   const navigation = useNavigation();
@@ -33,7 +39,11 @@ export function WithdrawAction({ earnings }: { earnings?: Earnings }): ReactElem
   // A withdrawal takes every currency's available balance, not only the one on screen.
   const amounts = (earnings?.balances ?? [])
     .filter(({ available }) => isPositiveAmount(available))
-    .map(({ available, currency }) => ({ amount: available, currency }));
+    .map(({ available, currency }) => ({ amount: available, currency }))
+    .sort(
+      (left, right) =>
+        Number(right.currency === selectedCurrency) - Number(left.currency === selectedCurrency),
+    );
 
   return (
     <>

@@ -24,10 +24,15 @@ export function WithdrawSheet({ isOpen, onClose, amounts }: WithdrawSheetProps):
   const mutation = useCreateWithdrawalsMutation();
 
   async function withdraw(): Promise<void> {
-    const { items } = await mutation.mutateAsync();
+    try {
+      const { items } = await mutation.mutateAsync();
+      playSuccessHaptic();
+      showToast({ message: t('earnings.confirmation.done', { amount: formatMoneyList(items) }) });
+    } catch (error) {
+      showErrorToast(error);
+    }
+    // Also after an error: the refetched balances determine whether a retry is possible.
     onClose();
-    playSuccessHaptic();
-    showToast({ message: t('earnings.confirmation.done', { amount: formatMoneyList(items) }) });
   }
 
   return (
@@ -39,7 +44,7 @@ export function WithdrawSheet({ isOpen, onClose, amounts }: WithdrawSheetProps):
       confirmLabel={t('earnings.withdraw')}
       requiresConnection
       isLoading={mutation.isPending}
-      onConfirm={() => void withdraw().catch(showErrorToast)}
+      onConfirm={withdraw}
     >
       <MetricsCard
         metrics={amounts.map(({ amount, currency }) => ({

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { useDisplayNames, useFormatters } from '@/i18n';
+import { roundMoney } from '@/utils/money';
 import { createAmountSchema } from '@/utils/validation';
 
 import { useOpenCheckout } from './useOpenCheckout';
@@ -71,7 +72,7 @@ export function FundForm({
         hint={
           shortfall && t('funding.form.shortfallHint', { amount: formatMoney(shortfall, currency) })
         }
-        placeholder="0"
+        placeholder={formatDecimalInput(roundMoney('0', currency))}
         suffix={currency}
         inputMode="decimal"
         returnKeyType="done"
