@@ -1,6 +1,7 @@
 -- Returns those of the campaigns $1 that the user $2 may see, in the order of $1.
+-- The subquery around $1 hides the array's length, so PostgreSQL reuses one plan.
 SELECT campaign.*
-FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (
+FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, position), LATERAL (
     SELECT campaigns.*,
         brands.name AS brand_name, brands.website AS brand_website,
         brands.category AS brand_category, brands.logo_name AS brand_logo_name,

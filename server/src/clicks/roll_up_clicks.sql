@@ -55,5 +55,6 @@ updated_campaign_days AS (
         public_click_count = daily.public_click_count + excluded.public_click_count
 )
 SELECT (SELECT count(*) FROM batches) AS batch_count,
+    (SELECT count(*)::integer FROM changes) AS change_count,
     ARRAY(SELECT DISTINCT promoter_id FROM changes) AS promoter_ids,
     ARRAY(SELECT DISTINCT owner_id FROM changes) AS owner_ids

@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use sea_orm::{ConnectionTrait, FromQueryResult};
 use uuid::Uuid;
 
@@ -8,9 +10,15 @@ use crate::state::AppState;
 
 const MAX_BATCHES_PER_STATEMENT: i64 = 2000;
 
+/// A rollup costs up to 90 µs of database CPU per changed link, however many clicks the link has.
+/// Waiting in proportion keeps it from taking a whole core when a thousand links are busy.
+const DELAY_PER_CHANGE: Duration = Duration::from_micros(250);
+const MAX_DELAY: Duration = Duration::from_millis(250);
+
 #[derive(Default, FromQueryResult)]
 struct RollupResult {
     batch_count: i64,
+    change_count: i32,
     promoter_ids: Vec<Uuid>,
     owner_ids: Vec<Uuid>,
 }
@@ -33,6 +41,8 @@ pub async fn roll_up_clicks(state: &AppState) -> ApiResult<()> {
             state.events.publish(owner_id, Topic::Campaigns);
         }
         if result.batch_count < MAX_BATCHES_PER_STATEMENT {
+            let delay = DELAY_PER_CHANGE * result.change_count.unsigned_abs();
+            tokio::time::sleep(delay.min(MAX_DELAY)).await;
             return Ok(());
         }
     }

@@ -1,6 +1,7 @@
 -- Returns those of the links $1 that belong to the promoter $2, in the order of $1.
+-- The subquery around $1 hides the array's length, so PostgreSQL reuses one plan.
 SELECT link.*
-FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (
+FROM unnest((SELECT $1::uuid[])) WITH ORDINALITY AS requested (id, position), LATERAL (
     SELECT links.id, links.code, links.campaign_id, links.promoter_id, links.created_at,
         campaigns.title, campaigns.destination_url, campaigns.category, campaigns.conversion_event,
         campaigns.commission_type, campaigns.commission_value, campaigns.currency,
