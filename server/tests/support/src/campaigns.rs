@@ -78,6 +78,12 @@ impl CampaignBuilder {
         self.with_field("acceptsLinkCodes", true)
     }
 
+    /// Removes the destination, so that links open the offer page.
+    pub fn with_offer_page(self) -> Self {
+        self.with_link_codes()
+            .with_field("destinationUrl", Value::Null)
+    }
+
     pub fn with_owner(self, owner: &TestBrandOwner) -> Self {
         Self {
             owner: Some(owner.clone()),

@@ -1,0 +1,9 @@
+mod access;
+mod budget;
+mod checklist;
+mod create;
+mod discover;
+mod edit;
+mod payment_record;
+mod search;
+mod status;
