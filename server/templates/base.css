@@ -137,7 +137,7 @@ dd { font-weight: 500; }
 .button:active { opacity: 0.8; }
 
 .message, .voucher { align-items: center; text-align: center; }
-.message { margin: auto 0; padding: 32px 8px 64px; }
+.message { margin: auto 0; padding: 24px 8px 32px; text-wrap: balance; }
 .notice-icon { width: 128px; margin-bottom: 12px; color: var(--primary); fill: var(--primary-container); }
 
 .brand { display: flex; align-items: center; gap: 12px; font-size: 1.0625rem; font-weight: 600; }
