@@ -10,7 +10,27 @@ errors.checkout_unavailable:
   ja: '支払いページを開けませんでした。請求は発生していません。しばらくしてからもう一度お試しください。'
   zh-Hans: '无法打开付款页面，未产生任何扣款。请稍后重试。'
 
-checkout.title:
+pages.checkout_not_found.title:
+  en: 'We couldn’t find this payment'
+  es: 'No encontramos este pago'
+  fr: 'Ce paiement est introuvable'
+  de: 'Diese Zahlung konnten wir nicht finden'
+  pt-BR: 'Não encontramos este pagamento'
+  it: 'Pagamento non trovato'
+  ja: 'このお支払いは見つかりませんでした'
+  zh-Hans: '未找到这笔付款'
+
+pages.checkout_not_found.message:
+  en: 'Check the link, or open it again from your funding history in the app.'
+  es: 'Revisa el enlace o ábrelo de nuevo desde tu historial de fondos en la app.'
+  fr: 'Vérifiez le lien ou rouvrez-le depuis l’historique de vos fonds dans l’app.'
+  de: 'Prüfe den Link oder öffne ihn in der App erneut über den Verlauf deines Guthabens.'
+  pt-BR: 'Confira o link ou abra-o novamente pelo histórico de fundos no app.'
+  it: 'Controlla il link o riaprilo dalla cronologia dei fondi nell’app.'
+  ja: 'リンクを確認するか、アプリの入金履歴からもう一度開いてください。'
+  zh-Hans: '请检查链接，或从应用的充值记录重新打开。'
+
+pages.checkout.title:
   en: 'Add funds by bank transfer'
   es: 'Añadir fondos por transferencia'
   fr: 'Ajouter des fonds par virement'
@@ -20,7 +40,7 @@ checkout.title:
   ja: '銀行振込で入金'
   zh-Hans: '通过银行转账充值'
 
-checkout.statuses.created:
+pages.checkout.statuses.created:
   en: 'Awaiting payment'
   es: 'Pendiente de pago'
   fr: 'En attente de paiement'
@@ -30,7 +50,7 @@ checkout.statuses.created:
   ja: '入金待ち'
   zh-Hans: '等待付款'
 
-checkout.statuses.completed:
+pages.checkout.statuses.completed:
   en: 'Completed'
   es: 'Completado'
   fr: 'Terminé'
@@ -40,7 +60,7 @@ checkout.statuses.completed:
   ja: '完了'
   zh-Hans: '已完成'
 
-checkout.statuses.failed:
+pages.checkout.statuses.failed:
   en: 'Failed'
   es: 'Fallido'
   fr: 'Échec'
@@ -50,7 +70,7 @@ checkout.statuses.failed:
   ja: '失敗'
   zh-Hans: '失败'
 
-checkout.account_heading:
+pages.checkout.account_heading:
   en: '1. Send the amount to this account'
   es: '1. Envía el importe a esta cuenta'
   fr: '1. Virez le montant sur ce compte'
@@ -60,7 +80,7 @@ checkout.account_heading:
   ja: '1. 次の口座にお振り込みください'
   zh-Hans: '1. 将款项转入以下账户'
 
-checkout.reference_heading:
+pages.checkout.reference_heading:
   en: '2. Include this reference'
   es: '2. Indica esta referencia en el concepto'
   fr: '2. Indiquez cette référence'
@@ -70,7 +90,7 @@ checkout.reference_heading:
   ja: '2. 次の参照番号をご記入ください'
   zh-Hans: '2. 在附言中填写此参考号'
 
-checkout.reference_hint:
+pages.checkout.reference_hint:
   en: 'We need it to match the transfer to your brand.'
   es: 'La necesitamos para asociar la transferencia a tu marca.'
   fr: 'Elle nous permet d’associer le virement à votre marque.'
@@ -80,7 +100,7 @@ checkout.reference_hint:
   ja: 'お振込とブランドの照合に必要です。'
   zh-Hans: '我们将据此把转账与你的品牌对应。'
 
-checkout.next_heading:
+pages.checkout.next_heading:
   en: '3. Go back to the app'
   es: '3. Vuelve a la app'
   fr: '3. Retournez dans l’app'
@@ -90,7 +110,7 @@ checkout.next_heading:
   ja: '3. アプリに戻ってください'
   zh-Hans: '3. 返回应用'
 
-checkout.next_message:
+pages.checkout.next_message:
   en: 'We’ll add the amount that arrives to your balance and notify you. You can reopen this page from your funding history.'
   es: 'Añadiremos a tu saldo el importe que llegue y te avisaremos. Puedes volver a abrir esta página desde tu historial de fondos.'
   fr: 'Nous ajouterons le montant reçu à votre solde et vous préviendrons. Vous pouvez rouvrir cette page depuis l’historique de vos fonds.'
@@ -100,7 +120,7 @@ checkout.next_message:
   ja: '着金した金額を残高に反映し、通知でお知らせします。このページは入金履歴からもう一度開けます。'
   zh-Hans: '款项到账后，我们会按实际到账金额计入余额并通知你。你可以从充值记录再次打开此页面。'
 
-checkout.completed_heading:
+pages.checkout.completed_heading:
   en: 'Your transfer arrived'
   es: 'Hemos recibido tu transferencia'
   fr: 'Votre virement est arrivé'
@@ -110,7 +130,7 @@ checkout.completed_heading:
   ja: 'お振込を確認しました'
   zh-Hans: '转账已到账'
 
-checkout.completed_message:
+pages.checkout.completed_message:
   en: 'It’s in your balance and ready to pay your promoters. You can close this page.'
   es: 'Ya está en tu saldo, lista para pagar a tus promotores. Puedes cerrar esta página.'
   fr: 'Il a été ajouté à votre solde pour payer vos commissions. Vous pouvez fermer cette page.'
@@ -120,7 +140,7 @@ checkout.completed_message:
   ja: '残高に反映され、報酬の支払いに使えます。このページは閉じてかまいません。'
   zh-Hans: '款项已计入余额，可用于支付佣金。你可以关闭此页面。'
 
-checkout.failed_heading:
+pages.checkout.failed_heading:
   en: 'This transfer didn’t arrive'
   es: 'Esta transferencia no ha llegado'
   fr: 'Ce virement n’est pas arrivé'
@@ -130,7 +150,7 @@ checkout.failed_heading:
   ja: 'お振込を確認できませんでした'
   zh-Hans: '未收到这笔转账'
 
-checkout.failed_message:
+pages.checkout.failed_message:
   en: 'If you’ve already sent it, we’ll still add it to your balance when it arrives. Otherwise, add funds again in the app.'
   es: 'Si ya la enviaste, la añadiremos a tu saldo cuando llegue. Si no, vuelve a añadir fondos en la app.'
   fr: 'Si vous l’avez déjà envoyé, nous l’ajouterons à votre solde dès réception. Sinon, ajoutez à nouveau des fonds dans l’app.'
@@ -140,7 +160,7 @@ checkout.failed_message:
   ja: 'すでにお振込済みの場合は、着金しだい残高に反映します。まだの場合は、アプリからもう一度入金してください。'
   zh-Hans: '如果你已经转账，到账后我们仍会计入余额。否则请在应用中重新充值。'
 
-checkout.reference:
+pages.checkout.reference:
   en: 'Reference'
   es: 'Referencia'
   fr: 'Référence'
@@ -150,7 +170,7 @@ checkout.reference:
   ja: '参照番号'
   zh-Hans: '参考号'
 
-checkout.support:
+pages.checkout.support:
   en: 'Contact support'
   es: 'Contactar con soporte'
   fr: 'Contacter l’assistance'

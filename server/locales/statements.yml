@@ -1,6 +1,6 @@
 _version: 2
 
-statements.expired_title:
+pages.statement_expired.title:
   en: 'This download link has expired'
   es: 'Este enlace de descarga ha caducado'
   fr: 'Ce lien de téléchargement a expiré'
@@ -10,7 +10,7 @@ statements.expired_title:
   ja: 'ダウンロードリンクの有効期限が切れました'
   zh-Hans: '下载链接已失效'
 
-statements.expired_message:
+pages.statement_expired.message:
   en: 'Go back to the app and download the statement again.'
   es: 'Vuelve a la app y descarga el extracto de nuevo.'
   fr: 'Retournez dans l’app et téléchargez à nouveau le relevé.'

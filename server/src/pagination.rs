@@ -38,6 +38,14 @@ fn deserialize_limit<'de, D: Deserializer<'de>>(deserializer: D) -> Result<Optio
 }
 
 impl PageQuery {
+    /// For the server's own reads, to which the limit on a request's page size does not apply.
+    pub fn new(cursor: Option<String>, limit: u64) -> Self {
+        Self {
+            cursor,
+            limit: Some(limit),
+        }
+    }
+
     pub fn limit(&self) -> u64 {
         self.limit.unwrap_or(DEFAULT_LIMIT)
     }

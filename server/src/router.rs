@@ -18,6 +18,7 @@ pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
         .merge(crate::links::routes::router())
         .merge(crate::notifications::routes::router())
         .merge(crate::passkeys::routes::router())
+        .merge(crate::payments::checkout_page::router())
         .merge(crate::postbacks::routes::router())
         .merge(crate::sales::routes::router())
         .merge(crate::setup::routes::router())

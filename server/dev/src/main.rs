@@ -19,6 +19,9 @@ use vouchmint::{
     state::{AppState, Dependencies},
 };
 
+// The server's templates, which the checkout page extends, refer to `crate::pages`.
+use vouchmint::pages;
+
 /// High enough for the seed script, which sends months of activity in seconds.
 const REQUESTS_PER_MINUTE: &str = "1000000";
 

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use crate::entities::withdrawal;
 use crate::money::Amount;
 use crate::state::AppState;
-use crate::statements::csv_format::is_formula;
+use crate::statements::is_formula;
 use crate::validation::validate_text;
 use crate::withdrawals::batches::{create_batch, find_latest_batch_id, list_batch_withdrawals};
 use crate::withdrawals::settlement::{complete_payout, fail_payout};

@@ -57,6 +57,7 @@ pub async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<user::
     ledger.queue_event(user_id, Topic::Account);
     ledger.commit().await?;
 
+    state.link_cache.clear();
     if let Some(logo_name) = own_brand.and_then(|brand| brand.logo_name.as_deref()) {
         delete_logo(state, logo_name).await;
     }

@@ -58,6 +58,12 @@ pub async fn find_funding(
     Ok(funding::Entity::find_by_id(funding_id).one(db).await?)
 }
 
+pub async fn get_funding(db: &impl ConnectionTrait, funding_id: Uuid) -> ApiResult<funding::Model> {
+    find_funding(db, funding_id)
+        .await?
+        .ok_or_else(ApiError::not_found)
+}
+
 pub async fn find_funding_by_provider_ref(
     state: &AppState,
     provider_ref: &str,

@@ -1,12 +1,13 @@
-//! Records the result that the provider or the operator reports for a funding.
+//! Records the result that the provider or the operator reports for a funding. Each function
+//! reads the funding twice: to learn its brand, and then under that brand's lock.
 
 use axum::http::StatusCode;
 use rust_decimal::Decimal;
 use sea_orm::ActiveValue::Set;
-use sea_orm::{ActiveEnum, ActiveModelTrait, ConnectionTrait, IntoActiveModel};
+use sea_orm::{ActiveEnum, ActiveModelTrait, IntoActiveModel};
 use uuid::Uuid;
 
-use super::service::find_funding;
+use super::service::get_funding;
 use crate::entities::funding::{self, FundingStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::events::Topic;
@@ -54,13 +55,6 @@ pub async fn fail_funding(state: &AppState, funding_id: Uuid) -> ApiResult<fundi
     transaction.queue_event(brand.owner_id, Topic::Funding);
     transaction.commit().await?;
     Ok(funding)
-}
-
-/// The status is current only if `db` holds the brand's lock.
-async fn get_funding(db: &impl ConnectionTrait, funding_id: Uuid) -> ApiResult<funding::Model> {
-    find_funding(db, funding_id)
-        .await?
-        .ok_or_else(ApiError::not_found)
 }
 
 fn create_settled_error(funding: &funding::Model) -> ApiError {

@@ -2,6 +2,7 @@ use async_trait::async_trait;
 use url::Url;
 
 use super::{Checkout, CheckoutRequest, PaymentsProvider, PayoutRequest, PayoutResult};
+use crate::links::code::generate_code;
 
 /// With its prefix, a reference fits the shortest bank reference fields, which hold 12 characters.
 const REFERENCE_CODE_LENGTH: usize = 10;
@@ -23,10 +24,7 @@ impl PaymentsProvider for ManualPaymentsProvider {
     async fn create_checkout(&self, request: CheckoutRequest) -> anyhow::Result<Checkout> {
         let path = format!("/checkout/{}", request.funding_id);
         Ok(Checkout {
-            provider_ref: format!(
-                "VM{:0REFERENCE_CODE_LENGTH$X}",
-                rand::random_range(0..1_u64 << 40)
-            ),
+            provider_ref: format!("VM{}", generate_code(REFERENCE_CODE_LENGTH)),
             url: self.public_url.join(&path)?.into(),
         })
     }

@@ -1,6 +1,7 @@
 //! The interface to whatever moves real money, and its implementation for an operator who does so
 //! by bank transfer.
 
+pub mod checkout_page;
 mod manual;
 mod provider;
 

@@ -1,19 +1,28 @@
+use axum::body::Body;
 use axum::extract::State;
-use axum::http::StatusCode;
+use axum::http::{StatusCode, header};
+use axum::response::{IntoResponse, Response};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
 use super::dto::{CreateStatementRequest, StatementResponse};
+use super::service;
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult};
-use crate::http::Json;
+use crate::error::ApiResult;
+use crate::http::{Json, Path};
+use crate::i18n::Language;
+use crate::pages::render_message_page;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(create_statement))
+    OpenApiRouter::new()
+        .routes(routes!(create_statement))
+        .routes(routes!(download_statement))
 }
 
 /// Returns a short-lived download URL for a CSV statement.
+///
+/// `Accept-Language` sets the headings, the delimiter and the decimal separator.
 #[utoipa::path(
     post,
     path = "/statements",
@@ -21,9 +30,40 @@ pub fn router() -> OpenApiRouter<AppState> {
     responses((status = CREATED, body = StatementResponse)),
 )]
 async fn create_statement(
-    State(_state): State<AppState>,
-    _caller: CurrentUser,
-    Json(_request): Json<CreateStatementRequest>,
+    State(state): State<AppState>,
+    user: CurrentUser,
+    language: Language,
+    Json(request): Json<CreateStatementRequest>,
 ) -> ApiResult<(StatusCode, Json<StatementResponse>)> {
-    Err(ApiError::not_found())
+    let statement = service::create_download_url(&state, user, language, request).await?;
+    Ok((StatusCode::CREATED, Json(statement)))
+}
+
+/// Streams a statement. A failure aborts the response, so a partial file never looks complete.
+#[utoipa::path(
+    get,
+    path = "/statements/{token}",
+    responses((status = OK, content_type = "text/csv", body = String)),
+    security(()),
+)]
+async fn download_statement(
+    State(state): State<AppState>,
+    language: Language,
+    Path(token): Path<String>,
+) -> ApiResult<Response> {
+    let Some(file) = service::open_statement(&state, &token).await? else {
+        return Ok(render_message_page(
+            StatusCode::NOT_FOUND,
+            language,
+            "pages.statement_expired",
+        ));
+    };
+    let headers = [
+        (header::CONTENT_TYPE, "text/csv; charset=utf-8"),
+        (
+            header::CONTENT_DISPOSITION,
+            &format!("attachment; filename=\"{}\"", file.name),
+        ),
+    ];
+    Ok((headers, Body::from_stream(file.content)).into_response())
 }

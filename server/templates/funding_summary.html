@@ -1,0 +1,9 @@
+<p class="figure">{{ crate::pages::format_money(funding.get_amount(), *funding.currency, *language) }}</p>
+{% match funding.status %}
+{% when FundingStatus::Created %}
+<span class="badge warning">{{ language.translate("pages.checkout.statuses.created") }}</span>
+{% when FundingStatus::Completed %}
+<span class="badge success">{{ language.translate("pages.checkout.statuses.completed") }}</span>
+{% when FundingStatus::Failed %}
+<span class="badge error">{{ language.translate("pages.checkout.statuses.failed") }}</span>
+{% endmatch %}
