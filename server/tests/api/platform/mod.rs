@@ -3,5 +3,5 @@ mod config;
 mod errors;
 mod locales;
 mod outages;
-mod process;
+pub mod process;
 mod stream;

@@ -23,11 +23,15 @@ pub async fn wait_until(mut condition: impl AsyncFnMut() -> bool) {
 impl TestApp {
     /// Returns once a query on this test's database is waiting for a lock.
     pub async fn wait_for_blocked_query(&self) {
+        self.wait_for_blocked_queries(1).await;
+    }
+
+    pub async fn wait_for_blocked_queries(&self, min_count: u64) {
         let sql = "SELECT FROM pg_stat_activity
                    WHERE datname = current_database() AND wait_event_type = 'Lock'";
         wait_until(async || {
             let result = self.state.db.execute_unprepared(sql).await.unwrap();
-            result.rows_affected() > 0
+            result.rows_affected() >= min_count
         })
         .await;
     }

@@ -1,0 +1,93 @@
+use rust_decimal::dec;
+use serde_json::json;
+use test_support::assert_json_includes;
+use vouchmint::fundings::refunds::list_unspent_balances;
+use vouchmint::fundings::settlement::complete_funding;
+
+use super::{delete_account, open_own_referral, start_with_funds};
+
+#[tokio::test]
+async fn campaigns_are_archived() {
+    let (app, referral) = start_with_funds("8.00").await;
+    let promoter = &referral.link.promoter;
+
+    delete_account(&app, &referral.campaign.owner).await;
+
+    promoter
+        .get("/campaigns")
+        .await
+        .assert_json(json!({ "items": [] }));
+    let notifications = promoter.list_notifications("campaign_archived").await;
+    assert_json_includes(
+        &notifications,
+        &json!([{ "campaignId": referral.campaign.id }]),
+    );
+}
+
+#[tokio::test]
+async fn pending_conversions_are_approved_and_stay_withdrawable() {
+    let (app, referral) = start_with_funds("20.00").await;
+    let promoter = &referral.link.promoter;
+    referral.record_sale().await;
+    referral.record_sale().await;
+    delete_account(&app, &referral.campaign.owner).await;
+
+    promoter.set_payout_email().await;
+    promoter.create_withdrawal().await;
+    app.send_payouts().await;
+
+    promoter
+        .assert_earnings(json!({ "pending": "0.00", "paid": "16.00" }))
+        .await;
+}
+
+#[tokio::test]
+async fn uncovered_commission_is_voided_and_its_promoter_is_told() {
+    let (app, referral) = start_with_funds("10.00").await;
+    let promoter = &referral.link.promoter;
+    referral.record_approved_sale().await;
+    referral.record_sale().await;
+
+    delete_account(&app, &referral.campaign.owner).await;
+
+    promoter
+        .assert_earnings(json!({ "pending": "0.00", "awaitingFunds": "0.00", "available": "8.00" }))
+        .await;
+    let notifications = promoter.list_notifications("conversion_voided").await;
+    assert_json_includes(&notifications, &json!([{ "amount": "8.00" }]));
+}
+
+#[tokio::test]
+async fn funds_reserved_for_the_owner_go_to_other_promoters() {
+    let (app, referral) = start_with_funds("8.00").await;
+    open_own_referral(&app, &referral)
+        .await
+        .record_approved_sale()
+        .await;
+    referral.record_sale().await;
+
+    delete_account(&app, &referral.campaign.owner).await;
+
+    referral
+        .link
+        .promoter
+        .assert_earnings(json!({ "available": "8.00" }))
+        .await;
+}
+
+#[tokio::test]
+async fn unspent_funds_and_a_late_transfer_stay_on_the_ledger() {
+    let (app, referral) = start_with_funds("10.00").await;
+    referral.record_sale().await;
+    let funding_id = referral.campaign.owner.create_funding("50.00", "USD").await;
+    delete_account(&app, &referral.campaign.owner).await;
+
+    complete_funding(&app.state, funding_id, dec!(50))
+        .await
+        .unwrap();
+
+    assert_eq!(
+        list_unspent_balances(&app.state).await.unwrap()[0].unreserved,
+        dec!(52)
+    );
+}

@@ -1,0 +1,195 @@
+use rust_decimal::dec;
+use sea_orm::ConnectionTrait;
+use serde_json::json;
+use test_support::{CampaignBuilder, TestApp, assert_json_includes};
+use vouchmint::database::build_statement;
+use vouchmint::fundings::refunds::{NewRefund, refund_funds};
+use vouchmint::withdrawals::settlement::fail_payout;
+
+use super::{delete_account, start_with_funds};
+
+/// Has characters that are special in a regular expression.
+const NAME: &str = "Zoë (山田) Q+";
+
+/// Scans every table for `text`, ignoring letter case.
+async fn find_tables_containing(app: &TestApp, text: &str) -> Vec<String> {
+    let sql = "
+        SELECT tablename::text FROM pg_tables
+        WHERE CASE WHEN schemaname = 'public' THEN
+            strpos(lower(table_to_xml(tablename::regclass, false, true, '')::text), lower($1)) > 0
+        END
+        ORDER BY 1";
+    let rows = app
+        .state
+        .db
+        .query_all_raw(build_statement(sql, [text.into()]))
+        .await
+        .unwrap();
+    rows.iter()
+        .map(|row| row.try_get_by_index(0).unwrap())
+        .collect()
+}
+
+async fn assert_erased(app: &TestApp, texts: &[&str]) {
+    for text in texts {
+        let tables = find_tables_containing(app, text).await;
+        assert!(tables.is_empty(), "{text} is still in {tables:?}");
+    }
+}
+
+#[tokio::test]
+async fn no_table_holds_a_promoters_name_or_addresses() {
+    let app = TestApp::start().await;
+    let promoter = app.create_promoter().await;
+    let payout_email = "payouts@wallet.example";
+    let personal_text = format!("{NAME}, {}, {payout_email}", promoter.email);
+    promoter
+        .patch("/me", json!({ "displayName": NAME }))
+        .await
+        .assert_status(200);
+    promoter
+        .post_empty("/me/payout-email/code")
+        .await
+        .assert_status(204);
+    let request =
+        json!({ "email": payout_email, "code": app.mailer.get_last_code(&promoter.email) });
+    promoter
+        .put("/me/payout-email", request)
+        .await
+        .assert_status(200);
+    let referral = app.earn_commission(&promoter, "25.00", "USD").await;
+    let postback = json!({ "orderRef": payout_email });
+    let conversion_id = referral.send_postback(postback.clone()).await.get_id();
+    referral.send_postback(postback).await.assert_status(200);
+    referral
+        .campaign
+        .owner
+        .reject_conversion(conversion_id, &personal_text)
+        .await
+        .assert_status(200);
+    let withdrawal_id = promoter.create_withdrawal().await;
+    app.payments.set_unreachable(true);
+    app.send_payouts().await;
+    fail_payout(&app.state, withdrawal_id, personal_text)
+        .await
+        .unwrap();
+    promoter.set_payout_email().await;
+    assert_eq!(
+        find_tables_containing(&app, payout_email).await,
+        ["conversions", "postback_log_entries", "withdrawals"]
+    );
+
+    delete_account(&app, &promoter).await;
+
+    assert_erased(&app, &[NAME, &promoter.email, payout_email]).await;
+}
+
+#[tokio::test]
+async fn no_table_holds_a_brand_owners_name_or_address() {
+    let app = TestApp::start().await;
+    let owner = app.create_brand_owner().await;
+    let personal_text = format!("{NAME}, {}", owner.email.to_uppercase());
+    owner
+        .patch("/me", json!({ "displayName": NAME }))
+        .await
+        .assert_status(200);
+    owner
+        .patch("/me/brand", json!({ "name": format!("{NAME} Bakery") }))
+        .await
+        .assert_status(200);
+    let builder = CampaignBuilder::new()
+        .with_owner(&owner)
+        .with_title(&personal_text)
+        .with_field("description", personal_text.as_str())
+        .with_field("terms", personal_text.as_str());
+    let referral = app.create_referral(builder).await;
+    owner
+        .reject_conversion(referral.record_sale().await, &personal_text)
+        .await
+        .assert_status(200);
+    app.fund_brand(&owner, "10.00", "USD").await;
+    let refund = NewRefund {
+        brand_id: owner.brand_id,
+        amount: dec!(1),
+        currency: "USD".parse().unwrap(),
+        reference: Some(personal_text),
+    };
+    refund_funds(&app.state, refund).await.unwrap();
+    assert_eq!(
+        find_tables_containing(&app, NAME).await,
+        [
+            "brands",
+            "campaigns",
+            "conversions",
+            "funding_refunds",
+            "users"
+        ]
+    );
+
+    delete_account(&app, &owner).await;
+
+    assert_erased(&app, &[NAME, "山田", &owner.email]).await;
+}
+
+#[tokio::test]
+async fn promoters_keep_the_brand_name_without_its_owners() {
+    let (app, referral) = start_with_funds("8.00").await;
+    let owner = &referral.campaign.owner;
+    owner
+        .patch("/me/brand", json!({ "name": "Cakes by TEST OWNER" }))
+        .await
+        .assert_status(200);
+    referral.record_sale().await;
+
+    delete_account(&app, owner).await;
+
+    let expected = json!({ "brandName": "Cakes by …", "campaignTitle": "Test Campaign" });
+    referral
+        .link
+        .promoter
+        .get("/conversions")
+        .await
+        .assert_json(json!({ "items": [expected] }));
+}
+
+#[tokio::test]
+async fn promoters_name_does_not_erase_the_brands_order_references() {
+    let (app, referral) = start_with_funds("8.00").await;
+    let promoter = &referral.link.promoter;
+    referral
+        .send_postback(json!({ "orderRef": "ORDER-1" }))
+        .await
+        .assert_status(201);
+    promoter
+        .patch("/me", json!({ "displayName": "Order" }))
+        .await
+        .assert_status(200);
+
+    delete_account(&app, promoter).await;
+
+    assert_json_includes(
+        &referral.list_conversions().await,
+        &json!([{ "orderRef": "ORDER-1" }]),
+    );
+}
+
+#[tokio::test]
+async fn records_of_other_users_are_untouched() {
+    let (app, referral) = start_with_funds("8.00").await;
+    let (other_promoter, _) = app.create_requested_withdrawal().await;
+    let other_link = app.join_campaign(&referral.campaign, &other_promoter).await;
+    let conversion_id = app.create_conversion(&referral.campaign, &other_link).await;
+    referral
+        .campaign
+        .owner
+        .reject_conversion(conversion_id, &other_promoter.email)
+        .await
+        .assert_status(200);
+
+    delete_account(&app, &referral.link.promoter).await;
+
+    assert_eq!(
+        find_tables_containing(&app, &other_promoter.email).await,
+        ["conversions", "users", "withdrawals"]
+    );
+}

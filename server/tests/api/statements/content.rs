@@ -1,0 +1,243 @@
+use std::collections::HashSet;
+
+use reqwest::Method;
+use rust_decimal::dec;
+use sea_orm::ConnectionTrait;
+use serde_json::json;
+use test_support::{CampaignBuilder, TestApp, TestReferral, assert_json_includes};
+use vouchmint::fundings::refunds::{NewRefund, refund_funds};
+
+use super::{create_url, download_rows, download_text, parse_rows};
+
+/// Returns an app with one pending sale of 50.00 at 12%, whose order reference is `ORDER-1`.
+async fn start_with_sale() -> (TestApp, TestReferral) {
+    let app = TestApp::start().await;
+    let referral = app.create_referral(CampaignBuilder::new()).await;
+    app.clock.freeze_at("2026-06-10T12:30:00Z".parse().unwrap());
+    referral
+        .send_postback(json!({ "orderRef": "ORDER-1" }))
+        .await
+        .assert_status(201);
+    (app, referral)
+}
+
+async fn get_promoter_cell(display_name: &str) -> serde_json::Value {
+    let (app, referral) = start_with_sale().await;
+    referral
+        .link
+        .promoter
+        .patch("/me", json!({ "displayName": display_name }))
+        .await
+        .assert_status(200);
+    download_rows(&app, &referral.campaign.owner, "brand_conversions").await[0]["Promoter"].take()
+}
+
+#[tokio::test]
+async fn file_is_a_utf8_attachment_with_a_byte_order_mark() {
+    let app = TestApp::start().await;
+    let url = create_url(
+        &*app.create_promoter().await,
+        json!({ "kind": "withdrawals" }),
+    )
+    .await;
+
+    let response = app.create_client().get(&url).await;
+
+    assert_eq!(
+        response.get_header("content-type"),
+        "text/csv; charset=utf-8"
+    );
+    assert_eq!(
+        response.get_header("content-disposition"),
+        r#"attachment; filename="vouchmint-withdrawals-2026-06-10.csv""#
+    );
+    assert!(response.body.starts_with(b"\xEF\xBB\xBFDate (UTC),Amount,"));
+}
+
+#[tokio::test]
+async fn brand_statement_lists_its_conversions() {
+    let (app, referral) = start_with_sale().await;
+
+    let rows = download_rows(&app, &referral.campaign.owner, "brand_conversions").await;
+
+    let expected = json!([{
+        "Date (UTC)": "2026-06-10 12:30:00",
+        "Campaign": "Test Campaign",
+        "Promoter": "Test Promoter",
+        "Order reference": "ORDER-1",
+        "Sale amount": "50.00",
+        "Commission": "6.00",
+        "Currency": "USD",
+        "Status": "Pending",
+    }]);
+    assert_json_includes(&rows, &expected);
+}
+
+#[tokio::test]
+async fn brand_statement_has_no_email_address() {
+    let (app, referral) = start_with_sale().await;
+    referral.link.promoter.set_payout_email().await;
+
+    assert!(
+        !download_text(&app, &referral.campaign.owner, "brand_conversions")
+            .await
+            .contains('@')
+    );
+}
+
+#[tokio::test]
+async fn brand_statement_covers_every_campaign_or_the_requested_one() {
+    let (app, referral) = start_with_sale().await;
+    let owner = &referral.campaign.owner;
+    let builder = CampaignBuilder::new()
+        .with_owner(owner)
+        .with_title("Second");
+    app.create_referral(builder).await.record_sale().await;
+
+    let all_rows = download_rows(&app, owner, "brand_conversions").await;
+    let request = json!({ "kind": "brand_conversions", "campaignId": referral.campaign.id });
+    let campaign_rows = parse_rows(&owner.get(&create_url(owner, request).await).await.text());
+
+    assert_json_includes(
+        &all_rows,
+        &json!([{ "Campaign": "Second" }, { "Campaign": "Test Campaign" }]),
+    );
+    assert_json_includes(&campaign_rows, &json!([{ "Campaign": "Test Campaign" }]));
+}
+
+#[tokio::test]
+async fn promoter_statement_has_no_order_reference() {
+    let (app, referral) = start_with_sale().await;
+
+    let csv = download_text(&app, &referral.link.promoter, "promoter_conversions").await;
+
+    assert!(
+        csv.contains("Test Brand") && !csv.contains("ORDER-1"),
+        "{csv}"
+    );
+}
+
+#[tokio::test]
+async fn promoter_statement_shows_each_status_newest_first() {
+    let (app, referral) = start_with_sale().await;
+    let owner = &referral.campaign.owner;
+    app.fund_brand(owner, "6.00", "USD").await;
+    referral.record_approved_sale().await;
+    referral.record_approved_sale().await;
+    owner
+        .reject_conversion(referral.record_sale().await, "Returned")
+        .await
+        .assert_status(200);
+
+    let rows = download_rows(&app, &referral.link.promoter, "promoter_conversions").await;
+
+    let expected = json!([
+        { "Status": "Rejected", "Reason": "Returned" },
+        { "Status": "Awaiting brand funds" },
+        { "Status": "Approved" },
+        { "Status": "Pending" },
+    ]);
+    assert_json_includes(&rows, &expected);
+}
+
+#[tokio::test]
+async fn withdrawal_statement_lists_withdrawals() {
+    let app = TestApp::start().await;
+    let (promoter, withdrawal_id) = app.create_requested_withdrawal().await;
+    app.send_payouts().await;
+
+    let rows = download_rows(&app, &promoter, "withdrawals").await;
+
+    assert_json_includes(
+        &rows,
+        &json!([{ "ID": withdrawal_id, "Amount": "25.00", "Status": "Paid" }]),
+    );
+}
+
+#[tokio::test]
+async fn funding_statement_has_an_amount_only_for_money_that_moved() {
+    let app = TestApp::start().await;
+    let owner = app.create_brand_owner().await;
+    app.fund_brand(&owner, "100.00", "USD").await;
+    let refund = NewRefund {
+        brand_id: owner.brand_id,
+        amount: dec!(30),
+        currency: "USD".parse().unwrap(),
+        reference: None,
+    };
+    refund_funds(&app.state, refund).await.unwrap();
+    owner.create_funding("500", "JPY").await;
+
+    let rows = download_rows(&app, &owner, "fundings").await;
+
+    let expected = json!([
+        { "Status": "Awaiting payment", "Requested amount": "500", "Amount": "" },
+        { "Status": "Refunded", "Amount": "-30.00" },
+        { "Status": "Completed", "Amount": "100.00" },
+    ]);
+    assert_json_includes(&rows, &expected);
+}
+
+#[tokio::test]
+async fn japanese_name_with_a_comma_is_intact() {
+    assert_eq!(get_promoter_cell("山田, 花子").await, "山田, 花子");
+}
+
+#[tokio::test]
+async fn name_that_is_a_formula_stays_text() {
+    assert_eq!(get_promoter_cell("=1+1").await, "'=1+1");
+}
+
+#[tokio::test]
+async fn german_statement_uses_semicolons_and_decimal_commas() {
+    let (app, referral) = start_with_sale().await;
+    let client = referral.link.promoter.with_header("accept-language", "de");
+
+    let csv = download_text(&app, &client, "promoter_conversions").await;
+
+    assert!(csv.contains("Datum (UTC);Kampagne;Marke;"), "{csv}");
+    assert!(csv.contains(";50,00;0,00;6,00;USD;Ausstehend;"), "{csv}");
+}
+
+#[tokio::test]
+async fn statement_of_several_pages_has_each_row_once() {
+    let (app, referral) = start_with_sale().await;
+    let copy_conversion = "
+        INSERT INTO conversions
+        SELECT copy.* FROM conversions, generate_series(1, 2100) AS number, jsonb_populate_record(
+            conversions,
+            jsonb_build_object('id', gen_random_uuid(), 'order_ref', number,
+                'state', (ARRAY['pending', 'available'])[number % 2 + 1])
+        ) AS copy";
+    app.state
+        .db
+        .execute_unprepared(copy_conversion)
+        .await
+        .unwrap();
+
+    let rows = download_rows(&app, &referral.link.promoter, "promoter_conversions").await;
+
+    let rows = rows.as_array().unwrap();
+    let ids: HashSet<_> = rows.iter().map(|row| &row["ID"]).collect();
+    assert_eq!((rows.len(), ids.len()), (2101, 2101));
+}
+
+#[tokio::test]
+async fn failure_after_the_headings_aborts_the_download() {
+    let (app, referral) = start_with_sale().await;
+    let url = create_url(
+        &referral.link.promoter,
+        json!({ "kind": "promoter_conversions" }),
+    )
+    .await;
+    app.state
+        .db
+        .execute_unprepared("ALTER TABLE conversions RENAME TO unreadable")
+        .await
+        .unwrap();
+
+    let request = app.create_client().build_request(Method::GET, &url);
+    let result = async { request.send().await?.text().await }.await;
+
+    assert!(result.is_err(), "{result:?}");
+}
