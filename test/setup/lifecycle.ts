@@ -4,4 +4,23 @@ import { configure } from '@testing-library/react-native';
 // A passing wait ends as soon as its condition holds, so the timeout only has to outlast a busy CPU.
 configure({ asyncUtilTimeout: 15_000 });
 
-beforeEach(() => AsyncStorage.clear());
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+});
+
+afterEach(async () => {
+  // The offline cache's throttle outlives the app, and would wait forever for a discarded timer.
+  if ('clock' in setTimeout) await jest.runOnlyPendingTimersAsync();
+  jest.useRealTimers();
+});
+
+// Toasts and hung requests leave timeouts that would keep Jest running after the last test.
+const timeouts: NodeJS.Timeout[] = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(...call) {
+    timeouts.push(Reflect.apply(...call));
+    return timeouts.at(-1);
+  },
+});
+afterAll(() => timeouts.forEach(clearTimeout));
