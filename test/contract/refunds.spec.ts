@@ -54,7 +54,7 @@ test('a refund above the sale amount is refused', async ({ scenario }) => {
   await expectRefusal(
     scenario.sendRefund(referral.campaign, { orderRef, amount: '50.01' }),
     422,
-    'refund_exceeds_sale',
+    'invalid_refund_amount',
   );
 });
 

@@ -136,7 +136,7 @@ function applyRefund(
   const refundable = getExcess(conversion.saleAmount ?? '0', conversion.refundedAmount, currency);
   const amount = body.amount ? parseAmount('amount', body.amount, currency) : refundable;
   if (new Decimal(amount).gt(refundable))
-    refusePostback('refund_exceeds_sale', `amount must be at most ${refundable}, got ${amount}`);
+    refusePostback('invalid_refund_amount', `amount must be at most ${refundable}, got ${amount}`);
 
   conversion.refundRefs.push(body.refundRef);
   conversion.refundedAmount = sumAmounts([conversion.refundedAmount, amount], currency);
