@@ -25,6 +25,7 @@ macro_rules! include_check {
 }
 
 const CHECKS: &[(&str, &str)] = &[
+    include_check!("active_links"),
     include_check!("brand_balances"),
     include_check!("brand_funds"),
     include_check!("campaign_budget_months"),
@@ -39,6 +40,7 @@ const CHECKS: &[(&str, &str)] = &[
     include_check!("link_daily_clicks"),
     include_check!("link_daily_conversions"),
     include_check!("promoter_balances"),
+    include_check!("promoter_daily_clicks"),
     include_check!("reservations"),
     include_check!("sale_refunds"),
     include_check!("withdrawals"),

@@ -8,6 +8,8 @@ mod deletion;
 mod ledger;
 mod campaigns;
 mod clicks;
+mod conversions;
+mod ledger;
 mod links;
 mod logos;
 mod notifications;

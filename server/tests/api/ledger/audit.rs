@@ -90,6 +90,24 @@ async fn audit_reports_corrupt_click_counter() {
 }
 
 #[tokio::test]
+async fn audit_reports_corrupt_daily_clicks_of_promoter() {
+    assert_corruption_is_reported(
+        "UPDATE promoter_daily_clicks SET click_count = 5",
+        "promoter_daily_clicks",
+    )
+    .await;
+}
+
+#[tokio::test]
+async fn audit_reports_link_that_differs_from_campaign_status() {
+    assert_corruption_is_reported(
+        "UPDATE links SET is_campaign_active = false",
+        "active_links",
+    )
+    .await;
+}
+
+#[tokio::test]
 async fn audit_reports_withdrawal_that_differs_from_its_conversions() {
     assert_corruption_is_reported("UPDATE withdrawals SET amount = 11", "withdrawals").await;
 }

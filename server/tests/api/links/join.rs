@@ -1,5 +1,5 @@
 use futures::future::join_all;
-use sea_orm::{EntityTrait, PaginatorTrait, TransactionTrait};
+use sea_orm::{ConnectionTrait, EntityTrait, PaginatorTrait, TransactionTrait};
 use serde_json::json;
 use test_support::{CampaignBuilder, TestApp};
 use vouchmint::entities::link;
@@ -142,4 +142,26 @@ async fn account_that_is_being_deleted_gets_no_link() {
 
     request.await.unwrap().assert_error(401, "unauthorized");
     assert_eq!(count_links(&app).await, 0);
+}
+
+#[tokio::test]
+async fn campaign_that_is_being_archived_gets_no_link() {
+    let app = TestApp::start().await;
+    let campaign = CampaignBuilder::new().publish(&app).await;
+    let promoter = app.create_promoter().await;
+    let change = app.state.db.begin().await.unwrap();
+    change
+        .execute_unprepared("UPDATE campaigns SET status = 'archived'")
+        .await
+        .unwrap();
+
+    let request =
+        tokio::spawn(async move { promoter.post_empty(&campaign.build_path("/join")).await });
+    app.wait_for_blocked_query().await;
+    change.commit().await.unwrap();
+
+    request
+        .await
+        .unwrap()
+        .assert_error(409, "campaign_not_active");
 }
