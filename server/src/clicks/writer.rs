@@ -1,7 +1,7 @@
 //! Group commit for clicks: one task inserts whatever has queued up during its previous insert.
 
 use std::sync::Arc;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use sea_orm::{ActiveEnum, DatabaseConnection, DbErr, RuntimeErr};
 use sqlx::{PgConnection, PgPool};
@@ -14,7 +14,9 @@ use crate::error::{ApiError, ApiResult};
 
 /// Also the largest batch, so a click waits for at most one batch besides its own.
 const QUEUE_CAPACITY: usize = 4096;
-const RETRY_DELAY: Duration = Duration::from_millis(50);
+const RETRY_DELAY: Duration = Duration::from_millis(100);
+/// A firewall can drop an idle connection silently, and the next click would wait for the timeout.
+const MAX_IDLE_DURATION: Duration = Duration::from_mins(1);
 
 struct QueuedClick {
     click: click::Model,
@@ -33,6 +35,7 @@ impl ClickWriter {
         let inserter = BatchInserter {
             pool: db.get_postgres_connection_pool().clone(),
             connection: None,
+            last_used_at: Instant::now(),
         };
         tokio::spawn(write_batches(receiver, inserter, write_timeout));
         Self { queue }
@@ -82,6 +85,7 @@ fn create_unavailable_error(cause: String) -> ApiError {
 struct BatchInserter {
     pool: PgPool,
     connection: Option<PgConnection>,
+    last_used_at: Instant,
 }
 
 impl BatchInserter {
@@ -92,7 +96,10 @@ impl BatchInserter {
             match result.map_err(|error| DbErr::Exec(RuntimeErr::SqlxError(Arc::new(error)))) {
                 // An earlier attempt committed, and only its reply was lost.
                 Err(error) if is_retry && is_unique_violation(&error) => return Ok(()),
-                Err(error) if is_transient_error(&error) => sleep(RETRY_DELAY).await,
+                Err(error) if is_transient_error(&error) => {
+                    tracing::warn!(%error, "cannot insert clicks; retrying");
+                    sleep(RETRY_DELAY).await;
+                }
                 result => return result,
             }
             is_retry = true;
@@ -102,8 +109,8 @@ impl BatchInserter {
     async fn insert_batch(&mut self, batch: &[QueuedClick]) -> Result<(), sqlx::Error> {
         // The connection is put back only after a success, so an error or a timeout replaces it.
         let mut connection = match self.connection.take() {
-            Some(connection) => connection,
-            None => self.pool.acquire().await?.detach(),
+            Some(connection) if self.last_used_at.elapsed() < MAX_IDLE_DURATION => connection,
+            _ => self.pool.acquire().await?.detach(),
         };
         sqlx::query(include_str!("insert_clicks.sql"))
             .bind(collect_column(batch, |click| click.id))
@@ -117,6 +124,7 @@ impl BatchInserter {
             .execute(&mut connection)
             .await?;
         self.connection = Some(connection);
+        self.last_used_at = Instant::now();
         Ok(())
     }
 }
