@@ -59,14 +59,17 @@ function useNewNotifications(onArrival: (notifications: Notification[]) => void)
   const [mountTime] = useState(Date.now);
   // Data from the offline cache would make everything since the last launch count as new.
   const notifications = dataUpdatedAt >= mountTime ? data : undefined;
-  const newestIdRef = useRef<string>(undefined);
+  const knownIdsRef = useRef<Set<string>>(null);
   const handleArrival = useEffectEvent(onArrival);
 
   useEffect(() => {
     if (!notifications) return;
-    const previousId = newestIdRef.current;
-    newestIdRef.current = notifications[0]?.id ?? '';
-    // Ids sort by time, and a group gets a new id whenever it grows.
-    if (previousId !== undefined) handleArrival(notifications.filter(({ id }) => id > previousId));
+    const knownIds = knownIdsRef.current;
+    knownIdsRef.current = new Set(notifications.map(({ id }) => id));
+    if (!knownIds) return;
+
+    // A group gets a new id whenever it grows. Unknown ids after a known one are older pages.
+    const knownIndex = notifications.findIndex(({ id }) => knownIds.has(id));
+    handleArrival(knownIndex === -1 ? notifications : notifications.slice(0, knownIndex));
   }, [notifications]);
 }

@@ -69,7 +69,7 @@ export function CodeInput({ label, value, error, onChange }: CodeInputProps): Re
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  field: { gap: spacing.sm },
+  field: { gap: spacing.sm, paddingVertical: spacing.sm },
   boxes: { flexDirection: 'row', gap: spacing.sm },
   box: {
     flex: 1,
@@ -85,5 +85,5 @@ const createStyles = defineStyles(({ colors }) => ({
   invalid: { borderColor: colors.error },
   digit: { fontSize: 22, lineHeight: 30 },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -1,0 +1,20 @@
+import { get } from 'react-native-passkeys';
+
+import { devicePasskeys } from './passkeys';
+
+jest.mock('react-native-passkeys', () => ({ get: jest.fn() }));
+
+test.each([
+  ['iOS', { code: 'ERR_USER_CANCELLED' }],
+  ['Android', { code: 'Passkey Get', message: 'UserCancelled' }],
+])('resolves to null for the cancellation error of %s', async (_, errorFields) => {
+  jest.mocked(get).mockRejectedValue(Object.assign(new Error(), errorFields));
+
+  expect(await devicePasskeys.getCredential({})).toBeNull();
+});
+
+test('rejects with any other error', async () => {
+  jest.mocked(get).mockRejectedValue(new Error('NoCredentials'));
+
+  await expect(devicePasskeys.getCredential({})).rejects.toThrow('NoCredentials');
+});
