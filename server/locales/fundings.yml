@@ -23,7 +23,7 @@ pages.checkout_not_found.title:
 pages.checkout_not_found.message:
   en: 'Check the link, or open it again from your funding history in the app.'
   es: 'Revisa el enlace o ábrelo de nuevo desde tu historial de fondos en la app.'
-  fr: 'Vérifiez le lien ou rouvrez-le depuis l’historique de vos fonds dans l’app.'
+  fr: 'Vérifiez le lien ou rouvrez-le depuis l’historique de vos fonds dans l’application.'
   de: 'Prüfe den Link oder öffne ihn in der App erneut über den Verlauf deines Guthabens.'
   pt-BR: 'Confira o link ou abra-o novamente pelo histórico de fundos no app.'
   it: 'Controlla il link o riaprilo dalla cronologia dei fondi nell’app.'
@@ -103,7 +103,7 @@ pages.checkout.reference_hint:
 pages.checkout.next_heading:
   en: '3. Go back to the app'
   es: '3. Vuelve a la app'
-  fr: '3. Retournez dans l’app'
+  fr: '3. Retournez dans l’application'
   de: '3. Kehre zur App zurück'
   pt-BR: '3. Volte para o app'
   it: '3. Torna all’app'
@@ -153,7 +153,7 @@ pages.checkout.failed_heading:
 pages.checkout.failed_message:
   en: 'If you’ve already sent it, we’ll still add it to your balance when it arrives. Otherwise, add funds again in the app.'
   es: 'Si ya la enviaste, la añadiremos a tu saldo cuando llegue. Si no, vuelve a añadir fondos en la app.'
-  fr: 'Si vous l’avez déjà envoyé, nous l’ajouterons à votre solde dès réception. Sinon, ajoutez à nouveau des fonds dans l’app.'
+  fr: 'Si vous l’avez déjà envoyé, nous l’ajouterons à votre solde dès réception. Sinon, ajoutez à nouveau des fonds dans l’application.'
   de: 'Falls du schon überwiesen hast, schreiben wir den Betrag bei Eingang trotzdem gut. Andernfalls lade dein Guthaben in der App erneut auf.'
   pt-BR: 'Se você já enviou, vamos adicionar o valor ao seu saldo quando ele chegar. Caso contrário, adicione fundos novamente no app.'
   it: 'Se l’hai già inviato, lo aggiungeremo al saldo appena arriva. Altrimenti aggiungi di nuovo i fondi dall’app.'

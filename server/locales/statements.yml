@@ -13,7 +13,7 @@ pages.statement_expired.title:
 pages.statement_expired.message:
   en: 'Go back to the app and download the statement again.'
   es: 'Vuelve a la app y descarga el extracto de nuevo.'
-  fr: 'Retournez dans l’app et téléchargez à nouveau le relevé.'
+  fr: 'Retournez dans l’application et téléchargez à nouveau le relevé.'
   de: 'Kehre zur App zurück und lade die Abrechnung erneut herunter.'
   pt-BR: 'Volte para o app e baixe o extrato novamente.'
   it: 'Torna all’app e scarica di nuovo l’estratto conto.'
@@ -174,7 +174,7 @@ statements.payout_email:
   en: 'Payout email'
   es: 'Correo de cobro'
   fr: 'E-mail de versement'
-  de: 'E-Mail für Auszahlungen'
+  de: 'Auszahlungs-E-Mail'
   pt-BR: 'E-mail de recebimento'
   it: 'Email per i pagamenti'
   ja: '受取用メールアドレス'

@@ -24,7 +24,7 @@ errors.payout_email_missing:
   en: 'Set a payout email before you withdraw.'
   es: 'Configura un correo de cobro antes de retirar.'
   fr: 'Indiquez un e-mail de versement avant d’effectuer un retrait.'
-  de: 'Lege zuerst eine E-Mail-Adresse für Auszahlungen fest.'
+  de: 'Lege zuerst eine Auszahlungs-E-Mail fest.'
   pt-BR: 'Defina um e-mail de recebimento antes de sacar.'
   it: 'Imposta un’email per i pagamenti prima di prelevare.'
   ja: '出金する前に、受取用メールアドレスを設定してください。'

@@ -74,7 +74,7 @@ pub async fn predict_coverage(
     })
 }
 
-/// Follows the ledger's reservation rule: whole conversions, in order, skipping any that does not fit.
+/// Reserves as the ledger does: whole conversions, in order, skipping any that does not fit.
 async fn sum_covered_commission(
     snapshot: &DatabaseTransaction,
     statement: Statement,

@@ -9,8 +9,9 @@ WITH erased_brands AS (
 ),
 erased_campaigns AS (
     UPDATE campaigns
-    SET title = regexp_replace(title, $3, '…', 'gi'), description = '', terms = NULL, search_text = '',
-        destination_url = regexp_replace(destination_url, $2, '', 'gi')
+    SET title = regexp_replace(title, $3, '…', 'gi'),
+        destination_url = regexp_replace(destination_url, $2, '', 'gi'),
+        description = '', terms = NULL, search_text = ''
     WHERE brand_id = (SELECT id FROM erased_brands)
     RETURNING id
 ),
@@ -21,7 +22,8 @@ erased_refunds AS (
 -- Order references are not matched with the name: a promoter named "1" would erase most of them.
 erased_conversions AS (
     UPDATE conversions
-    SET cancellation_reason = NULL, order_ref = CASE WHEN order_ref ~* $2 THEN id::text ELSE order_ref END
+    SET cancellation_reason = NULL,
+        order_ref = CASE WHEN order_ref ~* $2 THEN id::text ELSE order_ref END
     WHERE (promoter_id = $1 OR campaign_id = ANY(ARRAY(SELECT id FROM erased_campaigns)))
         AND (cancellation_reason IS NOT NULL OR order_ref ~* $2)
 ),

@@ -20,7 +20,8 @@ use crate::withdrawals::service::has_withdrawal_in_progress;
 const FIND_RELATED_BRANDS_SQL: &str = "
     SELECT * FROM brands
     WHERE owner_id = $1 OR id = ANY(ARRAY(
-        SELECT brand_id FROM links JOIN campaigns ON campaigns.id = campaign_id WHERE promoter_id = $1
+        SELECT brand_id FROM links JOIN campaigns ON campaigns.id = campaign_id
+        WHERE promoter_id = $1
     ))";
 
 struct LockedAccount {

@@ -113,7 +113,8 @@ async fn check_reference_unused(
         return Ok(());
     };
     let message = format!(
-        "refund {reference:?} was already recorded on {}; nothing changed. Another refund needs its own --reference",
+        "refund {reference:?} was already recorded on {}; nothing changed. \
+         Another refund needs its own --reference",
         earlier_refund.created_at.date_naive()
     );
     Err(ApiError::technical(

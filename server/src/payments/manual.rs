@@ -4,8 +4,8 @@ use url::Url;
 use super::{Checkout, CheckoutRequest, PaymentsProvider, PayoutRequest, PayoutResult};
 use crate::links::code::generate_code;
 
-/// With its prefix, a reference fits the shortest bank reference fields, which hold 12 characters.
-const REFERENCE_CODE_LENGTH: usize = 10;
+/// The payer types the reference into a bank's form, so it is short and has no look-alikes.
+const REFERENCE_CODE_LENGTH: usize = 8;
 
 /// Payments that the operator makes outside the server, and records with the `funding` and
 /// `payout` commands.

@@ -11,7 +11,7 @@ use crate::money::{Amount, Currency};
 /// Without it, Excel reads the file in the system's legacy code page.
 pub const BYTE_ORDER_MARK: &[u8] = "\u{feff}".as_bytes();
 
-/// The Japanese and Chinese editions of Excel also accept the full-width forms.
+/// Excel can also evaluate the full-width forms in Japanese and Chinese locales.
 const FORMULA_PREFIXES: [char; 8] = ['=', '+', '-', '@', '＝', '＋', '－', '＠'];
 const EXCEL_SIGNIFICANT_DIGITS: usize = 15;
 

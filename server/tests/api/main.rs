@@ -3,6 +3,8 @@
 mod accounts;
 mod billing;
 mod brands;
+mod campaigns;
+mod clicks;
 mod conversions;
 mod deletion;
 mod ledger;
@@ -18,5 +20,5 @@ mod platform;
 mod postbacks;
 mod sales;
 mod setup;
-mod statistics;
 mod statements;
+mod statistics;

@@ -1,3 +1,4 @@
+use image::ImageFormat;
 use rust_decimal::dec;
 use sea_orm::ConnectionTrait;
 use serde_json::json;
@@ -7,6 +8,7 @@ use vouchmint::fundings::refunds::{NewRefund, refund_funds};
 use vouchmint::withdrawals::settlement::fail_payout;
 
 use super::{delete_account, start_with_funds};
+use crate::logos::{encode_image, upload_logo};
 
 /// Has characters that are special in a regular expression.
 const NAME: &str = "Zoë (山田) Q+";
@@ -132,7 +134,7 @@ async fn no_table_holds_a_brand_owners_name_or_address() {
 }
 
 #[tokio::test]
-async fn promoters_keep_the_brand_name_without_its_owners() {
+async fn brand_name_loses_only_the_owners_name() {
     let (app, referral) = start_with_funds("8.00").await;
     let owner = &referral.campaign.owner;
     owner
@@ -192,4 +194,18 @@ async fn records_of_other_users_are_untouched() {
         find_tables_containing(&app, &other_promoter.email).await,
         ["conversions", "users", "withdrawals"]
     );
+}
+
+#[tokio::test]
+async fn logo_file_is_removed() {
+    let app = TestApp::start().await;
+    let owner = app.create_brand_owner().await;
+    let brand = upload_logo(&owner, encode_image(8, 8, ImageFormat::Png))
+        .await
+        .json();
+
+    delete_account(&app, &owner).await;
+
+    let logo_url = brand["logoUrl"].as_str().unwrap();
+    app.create_client().get(logo_url).await.assert_status(404);
 }

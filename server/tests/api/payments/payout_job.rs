@@ -7,6 +7,7 @@ use serde_json::json;
 use test_support::fakes::{FakePaymentsProvider, PayoutMode};
 use test_support::{TestApp, TestUser, assert_json_includes, wait_until};
 use tokio::task::JoinHandle;
+use vouchmint::events::{Topic, flush_events};
 use vouchmint::payments::PayoutRequest;
 use vouchmint::withdrawals::send_due_payouts;
 
@@ -95,6 +96,20 @@ async fn promoter_is_notified_of_the_result() {
         let expected = json!([{ "amount": "25.00", "currency": "USD" }]);
         assert_json_includes(&promoter.list_notifications(kind).await, &expected);
     }
+}
+
+#[tokio::test]
+async fn start_of_processing_reaches_the_promoters_stream() {
+    let (app, promoter) = start_with_withdrawal(PayoutMode::PayThenTimeOut).await;
+    flush_events(&app.state).await;
+    let mut stream = promoter.open_stream().await;
+    // Events of the set-up can still be in transit; they all precede this one.
+    app.state.events.publish(promoter.user_id, Topic::Funding);
+    stream.wait_for_topic("funding").await;
+
+    app.send_payouts().await;
+
+    assert_eq!(stream.read_topic().await.as_deref(), Some("earnings"));
 }
 
 #[tokio::test]
