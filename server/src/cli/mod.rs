@@ -94,13 +94,14 @@ impl OperatorCommand {
 
 /// Prints an error, with its causes, as one line.
 pub fn report_result(result: anyhow::Result<()>) -> ExitCode {
-    match result {
-        Ok(()) => ExitCode::SUCCESS,
-        Err(error) => {
-            eprintln!("error: {error:#}");
-            ExitCode::FAILURE
-        }
-    }
+    let Err(error) = result else {
+        return ExitCode::SUCCESS;
+    };
+    let mut messages: Vec<_> = error.chain().map(ToString::to_string).collect();
+    // Database errors repeat the text of their source.
+    messages.dedup_by(|cause, message| message.contains(cause.as_str()));
+    eprintln!("error: {}", messages.join(": "));
+    ExitCode::FAILURE
 }
 
 async fn create_production_state() -> anyhow::Result<AppState> {

@@ -59,9 +59,11 @@ impl FromStr for Currency {
 
     fn from_str(text: &str) -> Result<Self, Self::Err> {
         let code = text.trim().to_ascii_uppercase();
-        // The flags mark funds, metals and superseded currencies.
+        // The flags mark funds, metals and superseded currencies. iso_currency marks VES as
+        // superseded, but ISO 4217 still lists it and devices report it.
         let is_supported = iso_currency::Currency::from_code(&code).is_some_and(|currency| {
-            currency.flags().is_empty() && matches!(currency.exponent(), Some(0 | 2))
+            (currency.flags().is_empty() || code == "VES")
+                && matches!(currency.exponent(), Some(0 | 2))
         });
         if !is_supported {
             return Err(UnsupportedCurrencyError(text.to_owned()));

@@ -1,6 +1,9 @@
 use chrono::{DateTime, Utc};
-use serde::{Deserialize, Serialize};
-use serde_json::Value;
+use serde::{
+    Deserialize, Deserializer, Serialize,
+    de::{self, DeserializeOwned},
+};
+use serde_json::{Map, Value};
 use utoipa::ToSchema;
 use uuid::Uuid;
 use webauthn_rs::prelude::{PublicKeyCredential, RegisterPublicKeyCredential};
@@ -21,6 +24,7 @@ pub struct PasskeyOptionsResponse {
 pub struct PasskeyRegistrationRequest {
     pub challenge_id: Uuid,
     /// WebAuthn's `RegistrationResponseJSON`.
+    #[serde(deserialize_with = "deserialize_credential")]
     #[schema(value_type = Value)]
     pub credential: RegisterPublicKeyCredential,
     /// A label such as the device's model; at most 80 characters.
@@ -32,6 +36,7 @@ pub struct PasskeyRegistrationRequest {
 pub struct PasskeyAssertionRequest {
     pub challenge_id: Uuid,
     /// WebAuthn's `AuthenticationResponseJSON`.
+    #[serde(deserialize_with = "deserialize_credential")]
     #[schema(value_type = Value)]
     pub credential: PublicKeyCredential,
 }
@@ -56,4 +61,15 @@ impl From<passkey::Model> for PasskeyResponse {
             last_used_at: passkey.last_used_at,
         }
     }
+}
+
+/// Native modules send `null` for an absent member, which webauthn-rs refuses.
+fn deserialize_credential<'de, T, D>(deserializer: D) -> Result<T, D::Error>
+where
+    T: DeserializeOwned,
+    D: Deserializer<'de>,
+{
+    let mut members = Map::deserialize(deserializer)?;
+    members.retain(|_, value| !value.is_null());
+    serde_json::from_value(members.into()).map_err(de::Error::custom)
 }

@@ -3,7 +3,7 @@ use std::sync::Arc;
 use chrono::TimeDelta;
 use serde_json::json;
 use test_support::{
-    ApiClient, TestApp, TestBrandOwner, TestResponse,
+    ApiClient, CampaignBuilder, TestApp, TestBrandOwner, TestResponse,
     fakes::{FakeClock, FakeReceiptVerifier},
 };
 use vouchmint::billing::verifier::UnavailableReceiptVerifier;
@@ -159,6 +159,44 @@ async fn owner_is_notified_once_of_grace_and_once_of_expiry() {
     let expected_items = json!([{ "kind": "plan_expired" }, { "kind": "plan_grace" }]);
     owner
         .get("/notifications")
+        .await
+        .assert_json(json!({ "items": expected_items }));
+}
+
+#[tokio::test]
+async fn campaigns_keep_running_during_grace() {
+    let (app, owner) = start_with_subscriber().await;
+    let campaign = CampaignBuilder::new()
+        .with_owner(&owner)
+        .publish(&app)
+        .await;
+
+    run_jobs_after(&app, TimeDelta::days(36)).await;
+
+    assert_eq!(
+        owner.get(&campaign.build_path("")).await.json()["status"],
+        "active"
+    );
+}
+
+#[tokio::test]
+async fn expiry_pauses_active_campaigns_and_keeps_drafts() {
+    let (app, owner) = start_with_subscriber().await;
+    CampaignBuilder::new()
+        .with_owner(&owner)
+        .publish(&app)
+        .await;
+    CampaignBuilder::new()
+        .with_owner(&owner)
+        .create_draft(&app)
+        .await;
+
+    run_jobs_after(&app, TimeDelta::days(37)).await;
+
+    let expected_items =
+        json!([{ "status": "draft" }, { "status": "paused", "pauseReason": "plan_expired" }]);
+    owner
+        .get("/me/campaigns")
         .await
         .assert_json(json!({ "items": expected_items }));
 }

@@ -7,6 +7,7 @@ mod campaigns;
 mod clicks;
 mod conversions;
 mod deletion;
+mod every_route;
 mod ledger;
 mod links;
 mod logos;

@@ -1,9 +1,11 @@
+use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
 use chrono::TimeDelta;
 use serde_json::{Value, json};
 use test_support::{ApiClient, SoftwareAuthenticator, TestApp, TestResponse, TestUser};
 use uuid::Uuid;
 
 const ORIGIN: &str = "https://vouchmint.example";
+const ANDROID_FINGERPRINT: [u8; 32] = [0x0a; 32];
 const REGISTRATION_PATH: &str = "/auth/passkeys/registration";
 const ASSERTION_PATH: &str = "/auth/passkeys/assertion";
 
@@ -17,8 +19,11 @@ struct Fixture {
 
 impl Fixture {
     async fn create() -> Self {
-        let app =
-            TestApp::start_with(|config, _| config.public_url = ORIGIN.parse().unwrap()).await;
+        let app = TestApp::start_with(|config, _| {
+            config.public_url = ORIGIN.parse().unwrap();
+            config.android_cert_fingerprints = vec![ANDROID_FINGERPRINT];
+        })
+        .await;
         let user = app.create_promoter().await;
         let authenticator = SoftwareAuthenticator::default();
         let request = create_registration(&user, &authenticator).await;
@@ -91,6 +96,42 @@ async fn registration_requires_a_discoverable_credential() {
         challenge["options"]["authenticatorSelection"]["residentKey"],
         "required"
     );
+}
+
+#[tokio::test]
+async fn null_extension_results_are_accepted() {
+    let fixture = Fixture::create().await;
+    let mut assertion = fixture.create_assertion(ORIGIN).await;
+    assertion["credential"]["clientExtensionResults"] = Value::Null;
+
+    fixture.send_assertion(assertion).await.assert_status(200);
+}
+
+#[tokio::test]
+async fn android_origin_must_name_a_configured_certificate() {
+    let fixture = Fixture::create().await;
+
+    for (fingerprint, expected_status) in [(ANDROID_FINGERPRINT, 201), ([0x0b; 32], 422)] {
+        let mut request =
+            create_registration(&fixture.user, &SoftwareAuthenticator::default()).await;
+        // Without an attestation, the client data of a registration is unsigned.
+        let client_data = &mut request["credential"]["response"]["clientDataJSON"];
+        let json = BASE64_URL_SAFE_NO_PAD
+            .decode(client_data.as_str().unwrap())
+            .unwrap();
+        let origin = format!(
+            "android:apk-key-hash:{}",
+            BASE64_URL_SAFE_NO_PAD.encode(fingerprint)
+        );
+        let json = String::from_utf8(json).unwrap().replace(ORIGIN, &origin);
+        *client_data = BASE64_URL_SAFE_NO_PAD.encode(json).into();
+
+        fixture
+            .user
+            .post(REGISTRATION_PATH, request)
+            .await
+            .assert_status(expected_status);
+    }
 }
 
 #[tokio::test]
@@ -228,8 +269,10 @@ async fn apple_association_names_the_app() {
 
 #[tokio::test]
 async fn android_association_names_the_signing_certificate() {
-    let app =
-        TestApp::start_with(|config, _| config.android_cert_fingerprints = vec![[0x0a; 32]]).await;
+    let app = TestApp::start_with(|config, _| {
+        config.android_cert_fingerprints = vec![ANDROID_FINGERPRINT]
+    })
+    .await;
 
     let response = app
         .create_client()
