@@ -5,7 +5,7 @@ use std::{ops::Deref, sync::Arc};
 use anyhow::Context;
 use object_store::ObjectStore;
 use sea_orm::DatabaseConnection;
-use tokio::sync::Semaphore;
+use tokio::sync::{RwLock, Semaphore};
 use tokio_util::sync::CancellationToken;
 
 use crate::{
@@ -53,6 +53,8 @@ pub struct AppStateInner {
     pub withdrawal_permits: Semaphore,
     pub code_queue: BlockingQueue,
     pub image_queue: BlockingQueue,
+    /// Shared by the running workers; `run_all_jobs` takes it exclusively.
+    pub job_lock: RwLock<()>,
     /// Cancelled when the server starts to shut down. Requests in flight continue after that.
     pub shutdown: CancellationToken,
 }
@@ -76,6 +78,7 @@ impl AppState {
             withdrawal_permits: create_withdrawal_permits(&config),
             code_queue: BlockingQueue::new(MAX_QUEUED_CODES),
             image_queue: BlockingQueue::new(MAX_QUEUED_IMAGES),
+            job_lock: RwLock::default(),
             shutdown: CancellationToken::new(),
             db,
             config,

@@ -56,6 +56,8 @@ pub async fn run_workers(state: AppState) -> anyhow::Result<()> {
 
 /// Runs every job once.
 pub async fn run_all_jobs(state: &AppState) -> ApiResult<()> {
+    // A job skips the rows that a running worker has claimed, and would return before they are done.
+    let _guard = state.job_lock.write().await;
     for job in JOBS {
         (job.run)(state).await?;
     }

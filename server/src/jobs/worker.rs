@@ -33,6 +33,7 @@ pub fn run_worker(job: Job, state: AppState) -> BoxFuture<'static, Result<(), Wo
 }
 
 async fn run_job(_tick: Instant, job: Data<Job>, state: Data<AppState>) {
+    let _guard = state.job_lock.read().await;
     if let Err(error) = (job.run)(&state).await {
         tracing::error!(job = job.name, %error, "job failed");
     }

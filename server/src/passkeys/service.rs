@@ -186,7 +186,9 @@ fn create_webauthn(config: &Config) -> ApiResult<Webauthn> {
         .ok_or_else(|| ApiError::conflict("passkeys_unavailable"))?;
     let mut builder = WebauthnBuilder::new(domain, &config.public_url)
         .map_err(ApiError::internal)?
-        .rp_name("Vouchmint");
+        .rp_name("Vouchmint")
+        // A browser on the same machine loads the app from another port.
+        .allow_any_port(domain == "localhost");
     // An Android app reports the hash of its signing certificate as its origin.
     for fingerprint in &config.android_cert_fingerprints {
         let origin = format!(

@@ -17,12 +17,14 @@ fn only_the_expected_routes_are_public() {
             "POST /auth/code/verify",
             "POST /auth/passkeys/assertion",
             "POST /auth/passkeys/assertion/options",
+            "GET /checkout/{id}",
             "GET /config",
             "GET /health",
             "GET /logos/{name}",
             "POST /postback/{campaignId}",
             "POST /postback/{campaignId}/refund",
             "GET /r/{code}",
+            "GET /statements/{token}",
             "GET /track.js",
         ]
     );

@@ -122,10 +122,9 @@ async fn create_template() -> Result<String, DbErr> {
         .iter()
         .map(|migration| migration.sql)
         .collect();
-    let name = format!(
-        "vouchmint_template_{}",
-        hex::encode(&Sha256::digest(schema)[..8])
-    );
+    // A role can clone only the databases that it owns.
+    let hash = Sha256::digest(schema + build_database_url("postgres").username());
+    let name = format!("vouchmint_template_{}", hex::encode(&hash[..8]));
 
     let server = connect_to_server(&build_database_url(&name)).await?;
     // Other test processes wait here until this connection closes.
