@@ -40,15 +40,14 @@ export function SaleSheets({
   const mutation = useRecordSaleMutation(campaignId);
   const [conversion, setConversion] = useState<Conversion | null>(null);
 
-  const closeConfirmation = (): void => {
+  const closeSheets = (): void => {
     onClose();
+    setConversion(null);
     mutation.reset();
   };
-  const closeResult = (): void => setConversion(null);
 
   const showResult = (recordedConversion: Conversion): void => {
     playSuccessHaptic();
-    closeConfirmation();
     setConversion(recordedConversion);
     onRecorded();
   };
@@ -62,8 +61,8 @@ export function SaleSheets({
   return (
     <>
       <ConfirmSheet
-        isOpen={isOpen}
-        onClose={closeConfirmation}
+        isOpen={isOpen && conversion === null}
+        onClose={closeSheets}
         title={t('recordSale.confirm.title')}
         message={t(
           mutation.isError ? 'recordSale.confirm.safeToRetry' : 'recordSale.confirm.message',
@@ -78,7 +77,7 @@ export function SaleSheets({
       </ConfirmSheet>
       <BottomSheet
         isOpen={conversion !== null}
-        onClose={closeResult}
+        onClose={closeSheets}
         title={t('recordSale.recorded.title')}
       >
         <View style={styles.successIcon}>
@@ -87,7 +86,7 @@ export function SaleSheets({
         {conversion ? <SaleSummary sale={conversion} /> : null}
         <ButtonRow>
           <Button label={t('common.done')} variant="secondary" onPress={navigation.goBack} />
-          <Button label={t('recordSale.recorded.next')} onPress={closeResult} />
+          <Button label={t('recordSale.recorded.next')} onPress={closeSheets} />
         </ButtonRow>
       </BottomSheet>
     </>

@@ -51,6 +51,7 @@ export function RejectSheet({ conversion, onClose }: RejectSheetProps): ReactEle
   }
 
   const amount = conversion && formatMoney(conversion.commission, conversion.currency);
+  const promoter = conversion?.promoterName;
   const suggestions = SUGGESTED_REASONS.map((name) => t(`dashboard.reject.${name}`));
 
   return (
@@ -59,7 +60,7 @@ export function RejectSheet({ conversion, onClose }: RejectSheetProps): ReactEle
         isOpen={conversion !== null}
         onClose={closeSheet}
         title={t('dashboard.reject.title')}
-        message={t('dashboard.reject.message', { amount })}
+        message={t('dashboard.reject.message', { promoter, amount })}
         confirmLabel={t('dashboard.reject.action')}
         isDestructive
         requiresConnection

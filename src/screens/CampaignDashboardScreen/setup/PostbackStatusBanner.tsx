@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,15 +9,31 @@ import { useFormatters } from '@/i18n';
 interface PostbackStatusBannerProps {
   campaign: Campaign;
   latestEntry: PostbackLogEntry | undefined;
+  /** A postback with a wrong secret leaves only this time, and no log entry. */
+  wrongSecretSeenAt: string | null;
 }
 
 /** Whether the integration works, judged by the latest postback. */
 export function PostbackStatusBanner({
   campaign,
   latestEntry,
+  wrongSecretSeenAt,
 }: PostbackStatusBannerProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
+
+  const formatReceiptTime = (timestamp: string): string =>
+    t('setup.status.receivedAt', { time: formatDateTime(timestamp) });
+
+  if (wrongSecretSeenAt && dayjs(wrongSecretSeenAt).isAfter(latestEntry?.receivedAt ?? 0)) {
+    return (
+      <Banner
+        tone="warning"
+        title={t('setup.status.wrongSecret')}
+        message={formatReceiptTime(wrongSecretSeenAt)}
+      />
+    );
+  }
 
   if (!latestEntry) {
     const state = campaign.destinationUrl ? 'waiting' : 'optional';
@@ -30,7 +47,7 @@ export function PostbackStatusBanner({
   }
 
   const { result, errorMessage, receivedAt } = latestEntry;
-  const receiptTime = t('setup.status.receivedAt', { time: formatDateTime(receivedAt) });
+  const receiptTime = formatReceiptTime(receivedAt);
 
   return result === 'refused' ? (
     <Banner tone="error" title={t('setup.status.refused')} message={errorMessage ?? receiptTime} />

@@ -1,22 +1,31 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSetupQuery } from '@/api/setup';
-import type { Campaign } from '@/api/types';
+import type { Campaign, PostbackLogEntry } from '@/api/types';
 import { CopyField } from '@/components/CopyField';
 import { QueryContent } from '@/components/QueryContent';
 
+import { PostbackStatusBanner } from './PostbackStatusBanner';
 import { SecretControls } from './SecretControls';
 import { SetupGuides } from './SetupGuides';
 
 interface SetupPanelProps {
   campaign: Campaign;
-  statusBanner: ReactNode;
+  /** Newest first; undefined until the log has loaded. */
+  logEntries: readonly PostbackLogEntry[] | undefined;
 }
 
-export function SetupPanel({ campaign, statusBanner }: SetupPanelProps): ReactElement {
+export function SetupPanel({ campaign, logEntries }: SetupPanelProps): ReactElement {
   const { t } = useTranslation();
   const setupQuery = useSetupQuery(campaign.id);
+  const statusBanner = logEntries && (
+    <PostbackStatusBanner
+      campaign={campaign}
+      latestEntry={logEntries[0]}
+      wrongSecretSeenAt={setupQuery.data?.wrongSecretSeenAt ?? null}
+    />
+  );
 
   return (
     <>

@@ -10,7 +10,6 @@ import { Text } from '@/components/Text';
 
 import type { SectionContext, SectionList } from '../sections';
 import { PostbackLogRow } from './PostbackLogRow';
-import { PostbackStatusBanner } from './PostbackStatusBanner';
 import { SetupPanel } from './SetupPanel';
 
 /** The integration details, above the postback log. */
@@ -27,12 +26,7 @@ export function useSetupSection({
     renderItem: renderLogEntry,
     listHeader: campaign && (
       <>
-        <SetupPanel
-          campaign={campaign}
-          statusBanner={
-            query.data && <PostbackStatusBanner campaign={campaign} latestEntry={query.data[0]} />
-          }
-        />
+        <SetupPanel campaign={campaign} logEntries={query.data} />
         <SectionHeader
           title={t('setup.log.title')}
           trailing={
