@@ -22,7 +22,6 @@ export type DeletionPreview = Schemas['DeletionPreviewResponse'];
 export type Earnings = Schemas['EarningsResponse'];
 export type Funding = Schemas['FundingResponse'];
 export type Link = Schemas['LinkResponse'];
-export type LinkCampaign = Schemas['LinkCampaignResponse'];
 export type LinkStats = Schemas['LinkStatsResponse'];
 export type LinksSummary = Schemas['LinksSummaryResponse'];
 export type Money = Schemas['MoneyResponse'];

@@ -5,7 +5,6 @@ import {
   useContext,
   useEffect,
   useLayoutEffect,
-  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -48,20 +47,17 @@ export function LanguageProvider({ children }: PropsWithChildren): ReactElement 
     void i18n.changeLanguage(language);
   }, [language]);
 
-  const value = useMemo<LanguageContextValue | undefined>(
-    () =>
-      preference && {
-        preference,
-        systemLanguage,
-        setPreference: (nextPreference): Promise<void> => {
-          setPreference(nextPreference);
-          return AsyncStorage.setItem(STORAGE_KEY, nextPreference);
-        },
-      },
-    [preference, systemLanguage],
-  );
+  function storePreference(nextPreference: LanguagePreference): Promise<void> {
+    setPreference(nextPreference);
+    return AsyncStorage.setItem(STORAGE_KEY, nextPreference);
+  }
 
-  return value ? <LanguageContext value={value}>{children}</LanguageContext> : null;
+  if (!preference) return null;
+  return (
+    <LanguageContext value={{ preference, systemLanguage, setPreference: storePreference }}>
+      {children}
+    </LanguageContext>
+  );
 }
 
 export function useLanguagePreference(): LanguageContextValue {

@@ -14,7 +14,6 @@ interface DisplayNames {
   countryOptions: DisplayNameOption[];
   currencyOptions: DisplayNameOption[];
   getCountryName: (country: string) => string;
-  getCurrencyName: (currency: string) => string;
 }
 
 export function isSupportedCountry(country: string): boolean {
@@ -31,7 +30,6 @@ const getDisplayNames = memoize((language: Language): DisplayNames => {
       label: `${name} (${value})`,
     })),
     getCountryName: (country) => countries[country] ?? country,
-    getCurrencyName: (currency) => currencies[currency] ?? currency,
   };
 });
 
