@@ -1,5 +1,10 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { durations, spacing } from '@/themes';
 
@@ -22,8 +27,8 @@ export function AnimatedValue({ value, ...textProps }: AnimatedValueProps): Reac
   }, [progress, value]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: 0.25 + 0.75 * progress.get(),
-    transform: [{ translateY: spacing.sm * (1 - progress.get()) }],
+    opacity: interpolate(progress.get(), [0, 1], [0.25, 1], 'clamp'),
+    transform: [{ translateY: interpolate(progress.get(), [0, 1], [spacing.sm, 0], 'clamp') }],
   }));
 
   return (

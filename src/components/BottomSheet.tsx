@@ -1,6 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { FormikContext } from 'formik';
-import { type ReactElement, use, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type ReactElement,
+  use,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -9,21 +17,30 @@ import { durations } from '@/themes';
 import { RegisterSheetContext } from './SheetProvider';
 import { SheetView, type SheetViewProps } from './SheetView';
 
-export type BottomSheetProps = SheetViewProps;
+export type BottomSheetProps = Omit<SheetViewProps, 'sheetId'>;
 
 /** A modal sheet. Its content mounts anew each time that `isOpen` becomes true. */
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
   const { isOpen, onClose } = props;
+  const sheetId = useId();
   const registerSheet = use(RegisterSheetContext);
   const navigation = use(NavigationContext);
   const formik = use(FormikContext);
   const presentation = usePresentation(props);
   const closeSheet = useEffectEvent(onClose);
 
+  // The screen's keyboard would cover the sheet. A layout effect runs before the portal's content
+  // mounts, so a field with autoFocus in the sheet keeps its focus.
+  useLayoutEffect(() => {
+    if (!isOpen) return undefined;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
   useEffect(() => {
     if (!isOpen) return undefined;
 
-    const unregisterSheet = registerSheet?.();
+    const unregisterSheet = registerSheet?.(sheetId);
     const removeBlurListener = navigation?.addListener('blur', () => closeSheet());
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
@@ -34,9 +51,8 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
       unregisterSheet?.();
       removeBlurListener?.();
       backSubscription.remove();
-      Keyboard.dismiss();
     };
-  }, [isOpen, navigation, registerSheet]);
+  }, [isOpen, navigation, registerSheet, sheetId]);
 
   if (!presentation) return null;
 
@@ -45,7 +61,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
     <Portal key={presentation.key}>
       <NavigationContext value={navigation}>
         <FormikContext value={formik}>
-          <SheetView {...presentation.props} isOpen={isOpen} />
+          <SheetView {...presentation.props} sheetId={sheetId} isOpen={isOpen} />
         </FormikContext>
       </NavigationContext>
     </Portal>

@@ -16,7 +16,9 @@ export function CampaignBadges({ campaign }: { campaign: CampaignBadgeFields }):
   const { formatMoney, formatPercent } = useFormatters();
   const { isFunded, approvalRate = null, earningsPer100Clicks } = campaign.paymentRecord ?? {};
   const highlight = earningsPer100Clicks
-    ? t('discover.badges.earnings', { amount: formatMoney(earningsPer100Clicks, campaign.currency) })
+    ? t('discover.badges.earnings', {
+        amount: formatMoney(earningsPer100Clicks, campaign.currency),
+      })
     : t('discover.badges.cookie', { count: campaign.cookieDays });
 
   return (

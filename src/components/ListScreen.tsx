@@ -1,4 +1,5 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -64,6 +65,8 @@ export function ListScreen<Item>({
   const styles = useStyles(createStyles);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const items = isListHidden ? [] : (query.data ?? []);
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
 
   const loadNextPage = (): void => {
     if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
@@ -99,6 +102,7 @@ export function ListScreen<Item>({
     <ScreenFrame {...screenProps}>
       {(scrollingHeader) => (
         <FlatList
+          ref={listRef}
           data={items}
           keyExtractor={keyExtractor}
           renderItem={({ item, index }) => (

@@ -2,15 +2,15 @@ import { Fragment, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { defineStyles, spacing, useStyles, useTheme } from '@/themes';
+import { defineStyles, spacing, useStyles } from '@/themes';
 import { estimateFigureWidth } from '@/utils/figureWidth';
 
 import { AnimatedValue } from './AnimatedValue';
 import { MetricsSurface } from './MetricsSurface';
 import { Text } from './Text';
 
-const MIN_COLUMN_FONT_SIZE = 14;
-const MIN_COLUMN_WIDTH_EM = 4.4;
+const COLUMN_FONT_SIZES = [18, 16, 14];
+const LABEL_CHARACTER_WIDTH = 6.6;
 export const MISSING_VALUE = '–';
 
 export interface Metric {
@@ -26,14 +26,13 @@ interface MetricsCardProps {
 /** Two or three metrics in columns, or in rows when columns would make the figures too small. */
 export function MetricsCard({ metrics }: MetricsCardProps): ReactElement {
   const styles = useStyles(createStyles);
-  const maxFontSize = useTheme().typography.figureSmall.fontSize;
   const { fontScale } = useWindowDimensions();
   const availableWidth = useContentWidth() - 2 * spacing.xl - 2 * spacing.sm * (metrics.length - 1);
 
-  const totalWidthEm = metrics.reduce((total, metric) => total + getColumnWidth(metric), 0);
-  const fittingFontSize = availableWidth / (totalWidthEm * fontScale);
-  const isStacked = fittingFontSize < MIN_COLUMN_FONT_SIZE;
-  const fontSize = isStacked ? maxFontSize : Math.min(maxFontSize, fittingFontSize);
+  const columnFontSize = COLUMN_FONT_SIZES.find(
+    (size) => estimateColumnsWidth(metrics, size) * fontScale <= availableWidth,
+  );
+  const isStacked = columnFontSize === undefined;
 
   return (
     <MetricsSurface style={[styles.card, !isStacked && styles.columns]}>
@@ -48,7 +47,7 @@ export function MetricsCard({ metrics }: MetricsCardProps): ReactElement {
               value={metric.value ?? MISSING_VALUE}
               variant="figureSmall"
               color="onMetricsCard"
-              style={{ fontSize }}
+              style={!isStacked && { fontSize: columnFontSize }}
             />
           </View>
         </Fragment>
@@ -57,8 +56,12 @@ export function MetricsCard({ metrics }: MetricsCardProps): ReactElement {
   );
 }
 
-function getColumnWidth({ value = MISSING_VALUE }: Metric): number {
-  return Math.max(MIN_COLUMN_WIDTH_EM, estimateFigureWidth(value));
+/** Each column needs the width of its figure, or of its label's longest word if that is wider. */
+function estimateColumnsWidth(metrics: readonly Metric[], fontSize: number): number {
+  return metrics.reduce((total, { label, value = MISSING_VALUE }) => {
+    const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
+    return total + Math.max(estimateFigureWidth(value) * fontSize, ...wordWidths);
+  }, 0);
 }
 
 const createStyles = defineStyles(({ colors }) => ({

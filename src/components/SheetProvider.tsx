@@ -9,24 +9,29 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 /** Registers an open sheet and returns the function that unregisters it. */
-export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
+export const RegisterSheetContext = createContext<((sheetId: string) => () => void) | null>(null);
+
+/** The id of the open sheet that covers all others. */
+export const TopSheetIdContext = createContext<string | undefined>(undefined);
 
 /** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
 export function SheetProvider({ children }: PropsWithChildren): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
 
-  const registerSheet = useCallback(() => {
-    setOpenSheetCount((count) => count + 1);
-    return (): void => setOpenSheetCount((count) => count - 1);
+  const registerSheet = useCallback((sheetId: string) => {
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return (): void => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
 
   return (
     <RegisterSheetContext value={registerSheet}>
-      <Portal.Host>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
+      <TopSheetIdContext value={openSheetIds.at(-1)}>
+        <Portal.Host>
+          <View aria-hidden={openSheetIds.length > 0} collapsable={false} style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </TopSheetIdContext>
     </RegisterSheetContext>
   );
 }

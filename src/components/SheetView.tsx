@@ -4,7 +4,7 @@ import GorhomBottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles, durations, radii, sizes, spacing, useStyles } from '@/themes';
 
 import { IconButton } from './IconButton';
+import { TopSheetIdContext } from './SheetProvider';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ const ANIMATION_CONFIG = { duration: durations.long, easing: Easing.out(Easing.c
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export interface SheetViewProps {
+  sheetId: string;
   isOpen: boolean;
   /** Called for a swipe down, a tap on the backdrop, Close and Android Back. */
   onClose: () => void;
@@ -32,6 +34,7 @@ export interface SheetViewProps {
 
 /** The visible part of `BottomSheet`. */
 export function SheetView({
+  sheetId,
   isOpen,
   onClose,
   title,
@@ -44,6 +47,7 @@ export function SheetView({
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const sheetRef = useRef<GorhomBottomSheet>(null);
+  const isTopSheet = use(TopSheetIdContext) === sheetId;
   const topInset = insets.top + spacing.xxl;
 
   useEffect(() => {
@@ -72,8 +76,8 @@ export function SheetView({
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Switch } from 'react-native-paper';
+
+import { useTheme } from '@/themes';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -9,11 +12,16 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  // iOS's white thumb is hard to see on the dark palette's cream track.
+  const thumbProps = Platform.OS === 'ios' && value && { thumbColor: colors.onPrimary };
+
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Switch
+          {...thumbProps}
           accessibilityLabel={rowProps.title}
           disabled={rowProps.isDisabled}
           value={value}

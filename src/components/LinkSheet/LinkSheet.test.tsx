@@ -1,6 +1,6 @@
-import { createTestServer } from '@test/app';
+import { createTestServer, enterText, pressButton, selectOption } from '@test/app';
 import { renderComponent } from '@test/renderComponent';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Share } from 'react-native';
 
@@ -19,13 +19,9 @@ async function renderLinkSheet(fields: Partial<CreateCampaignRequest> = {}) {
   return link;
 }
 
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitProductUrl(productUrl: string) {
   await pressButton('Link to a specific product');
-  await userEvent.paste(screen.getByLabelText('Product page'), productUrl);
+  await enterText('Product page', productUrl);
   await pressButton('Use this page');
 }
 
@@ -59,7 +55,7 @@ test('the link is copied even if the share sheet is cancelled', async () => {
 test('a channel is added as the c parameter', async () => {
   const link = await renderLinkSheet();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'TikTok' }));
+  await selectOption('TikTok');
   await pressButton('Copy');
 
   expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(`${link.url}?c=tiktok`);

@@ -13,9 +13,12 @@ import { Touchable } from '@/components/Touchable';
 import { radii, sizes, spacing, useTheme } from '@/themes';
 
 const LOGO_SIZE = 72;
+/** The display font is too wide for a longer name. */
+const MAX_DISPLAY_NAME_LENGTH = 16;
 
 export function BrandHeader({ brand }: { brand: PublicBrand }): ReactElement {
   const { t } = useTranslation();
+  const isShortName = brand.name.length <= MAX_DISPLAY_NAME_LENGTH;
 
   return (
     <>
@@ -27,7 +30,12 @@ export function BrandHeader({ brand }: { brand: PublicBrand }): ReactElement {
           size={LOGO_SIZE}
         />
         <View style={styles.fill}>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.name}>
+          <Text
+            variant={isShortName ? 'title' : 'section'}
+            role="heading"
+            maxFontSizeMultiplier={1.3}
+            style={isShortName && styles.name}
+          >
             {brand.name}
           </Text>
           <Text color="onSurfaceVariant">{t(`categories.singular.${brand.category}`)}</Text>

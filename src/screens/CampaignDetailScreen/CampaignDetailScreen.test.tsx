@@ -1,5 +1,5 @@
-import { createTestServer, renderApp } from '@test/app';
-import { screen, userEvent } from '@testing-library/react-native';
+import { createTestServer, pressButton, renderApp } from '@test/app';
+import { screen } from '@testing-library/react-native';
 
 import type { CreateCampaignRequest } from '@/api/types';
 
@@ -9,10 +9,6 @@ async function createCampaignFixture(fields?: Partial<CreateCampaignRequest>) {
   const campaign = await server.scenario.publishCampaign(owner, fields);
   const user = await server.scenario.createPromoter();
   return { server, owner, campaign, user, route: `/campaigns/${campaign.id}` };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function findLinkCode() {

@@ -1,4 +1,4 @@
-import { createTestServer, renderApp } from '@test/app';
+import { createTestServer, enterText, pressButton, renderApp, selectOption } from '@test/app';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
@@ -38,7 +38,7 @@ test.each([
 test('a search keeps only the matching campaigns', async () => {
   await renderDiscover();
 
-  await userEvent.paste(screen.getByLabelText('Search brands and campaigns'), ' TIMER ');
+  await enterText('Search brands and campaigns', ' TIMER ');
 
   await waitFor(() => expect(screen.queryByText('Fresh beans')).not.toBeOnTheScreen());
   expect(screen.getByText('Brew timer')).toBeOnTheScreen();
@@ -47,7 +47,7 @@ test('a search keeps only the matching campaigns', async () => {
 test('a category keeps only its campaigns', async () => {
   await renderDiscover();
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Subscriptions' }));
+  await selectOption('Subscriptions');
 
   await waitFor(() => expect(screen.queryByText('Brew timer')).not.toBeOnTheScreen());
   expect(screen.getByText('Fresh beans')).toBeOnTheScreen();
@@ -55,9 +55,9 @@ test('a category keeps only its campaigns', async () => {
 
 test('filters without results can be cleared', async () => {
   await renderDiscover();
-  await userEvent.press(screen.getByRole('radio', { name: 'Local' }));
+  await selectOption('Local');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressButton('Clear filters');
 
   expect(await screen.findByText('Fresh beans')).toBeOnTheScreen();
 });
@@ -72,8 +72,8 @@ test('Top earning puts a campaign with earnings before a newer one', async () =>
   await renderApp({ server, user: referral.promoter, route: '/discover' });
   expect((await screen.findAllByText(/er offer$/))[0]).toHaveTextContent('Newer offer');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sort campaigns' }));
-  await userEvent.press(screen.getByRole('radio', { name: /Top earning/ }));
+  await pressButton('Sort campaigns');
+  await selectOption(/Top earning/);
 
   await waitFor(() => expect(screen.getAllByText(/er offer$/)[0]).toHaveTextContent('Older offer'));
 });
@@ -83,8 +83,8 @@ test('three taps lead from Discover to the system share sheet', async () => {
   await renderDiscover();
 
   await userEvent.press(screen.getByText('Fresh beans'));
-  await userEvent.press(await screen.findByRole('button', { name: 'Join campaign' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Join campaign');
+  await pressButton('Share');
 
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/\/r\/\w{8}$/) });
 });

@@ -1,5 +1,5 @@
-import { createTestServer, renderApp } from '@test/app';
-import { screen, userEvent } from '@testing-library/react-native';
+import { createTestServer, pressButton, renderApp, selectOption } from '@test/app';
+import { screen } from '@testing-library/react-native';
 
 async function createStatsFixture() {
   const server = createTestServer();
@@ -15,7 +15,7 @@ test.each([
 ])('the chart covers %s, ending today', async (period, expectedSummary) => {
   await renderApp(await createStatsFixture());
 
-  await userEvent.press(await screen.findByRole('radio', { name: period }));
+  await selectOption(period);
 
   expect(await screen.findByLabelText(expectedSummary)).toBeOnTheScreen();
 });
@@ -30,7 +30,7 @@ test.each([
   await fixture.server.scenario.createConversion(fixture.referral);
   await renderApp(fixture);
 
-  await userEvent.press(await screen.findByRole('radio', { name: metric }));
+  await selectOption(metric);
 
   expect(await screen.findByLabelText(expectedSummary)).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ test('only this link’s conversions are listed', async () => {
 test('a link without conversions offers to be shared', async () => {
   await renderApp(await createStatsFixture());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share your link' }));
+  await pressButton('Share your link');
 
   expect(screen.getByText('Your link is ready')).toBeOnTheScreen();
 });

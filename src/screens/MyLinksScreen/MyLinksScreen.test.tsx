@@ -1,4 +1,4 @@
-import { createTestServer, renderApp } from '@test/app';
+import { createTestServer, pressButton, renderApp } from '@test/app';
 import { screen, userEvent } from '@testing-library/react-native';
 
 async function createLinkFixture() {
@@ -11,7 +11,7 @@ test('the empty state leads to Discover', async () => {
   const server = createTestServer();
   await renderApp({ server, user: await server.scenario.createPromoter(), route: '/links' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Find a campaign' }));
+  await pressButton('Find a campaign');
 
   expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
 });
