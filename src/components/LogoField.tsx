@@ -8,12 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessages';
-import { spacing } from '@/themes';
+import { sizes, spacing } from '@/themes';
 import type { BrandValues } from '@/utils/brandForm';
 
 import { BrandLogo } from './BrandLogo';
 import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -49,7 +50,11 @@ export function LogoField(): ReactElement {
         onPress={() => void pickLogo().catch(showErrorToast)}
         style={styles.button}
       >
-        <BrandLogo name={values.name} logoUrl={previewUrl} category={values.category} />
+        {previewUrl || values.name.trim() ? (
+          <BrandLogo name={values.name} logoUrl={previewUrl} category={values.category} />
+        ) : (
+          <IconCircle icon="storefront-outline" size={sizes.logo} />
+        )}
         <Text variant="row" style={styles.label}>
           {actionLabel}
         </Text>

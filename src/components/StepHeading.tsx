@@ -22,5 +22,5 @@ export function StepHeading({ title, message }: StepHeadingProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs },
+  heading: { gap: spacing.sm },
 });

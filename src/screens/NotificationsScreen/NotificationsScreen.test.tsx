@@ -27,7 +27,7 @@ test('shows a burst of sales as one item with their total', async () => {
   await openInboxWithSales(3);
 
   expect(await screen.findByText('3 new conversions')).toBeVisible();
-  expect(screen.getByText('$18.00 in commission on Fresh beans, monthly.')).toBeVisible();
+  expect(screen.getByText('$18.00 in commission on “Fresh beans, monthly”.')).toBeVisible();
 });
 
 test('marks all as read', async () => {

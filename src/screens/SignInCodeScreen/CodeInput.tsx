@@ -78,7 +78,7 @@ const createStyles = defineStyles(({ colors }) => ({
     height: sizes.field + spacing.sm,
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radii.field,
+    borderRadius: radii.logo,
     backgroundColor: colors.surfaceVariant,
   },
   focused: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.card },

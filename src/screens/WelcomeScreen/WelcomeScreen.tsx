@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenBackground } from '@/components/ScreenBackground';
+import { StepHeading } from '@/components/StepHeading';
 import { Text } from '@/components/Text';
 import { sizes, spacing } from '@/themes';
 
@@ -34,12 +35,7 @@ export function WelcomeScreen(): ReactElement {
         </Text>
         <View style={styles.introduction}>
           {height / fontScale >= MIN_ILLUSTRATED_HEIGHT ? <WelcomeIllustration /> : null}
-          <View style={styles.titles}>
-            <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
-              {t('welcome.title')}
-            </Text>
-            <Text color="onSurfaceVariant">{t('welcome.subtitle')}</Text>
-          </View>
+          <StepHeading title={t('welcome.title')} message={t('welcome.subtitle')} />
         </View>
         <SignInForm />
       </KeyboardAwareScrollView>
@@ -51,5 +47,4 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xxl, padding: spacing.screen },
   wordmark: { fontSize: 24, lineHeight: 32, letterSpacing: -0.8 },
   introduction: { flexGrow: 1, justifyContent: 'center', gap: spacing.xxxl + spacing.sm },
-  titles: { gap: spacing.md },
 });
