@@ -7,7 +7,7 @@ import { sizes, spacing } from '@/themes';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const NARROW_WINDOW_WIDTH = 360;
+export const NARROW_WINDOW_WIDTH = 360;
 
 export interface ScreenHeaderProps {
   title?: string;

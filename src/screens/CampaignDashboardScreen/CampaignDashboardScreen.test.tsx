@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Budget } from '@/api/types';
 import { createOwnedReferral, enterText, pressButton, renderApp, selectOption } from '@test/app';
 
 test('the conversion rate follows new clicks and sales without a refresh', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { showErrorToast } from '@/api/errorMessages';
 import type { Campaign } from '@/api/types';
@@ -16,12 +17,13 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { LiveBadge } from '@/components/LiveBadge';
 import { RowGroup } from '@/components/RowGroup';
+import { NARROW_WINDOW_WIDTH } from '@/components/ScreenHeader';
 import { StatementRow } from '@/components/StatementRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { usePublishCampaign } from '@/hooks/usePublishCampaign';
 import { canRecordSale } from '@/utils/campaign';
 
-/** The header's Live badge and menu. */
+/** The header's badge and menu. In a narrow window the title takes the badge's room. */
 export function DashboardActions({ campaign }: { campaign: Campaign }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +32,9 @@ export function DashboardActions({ campaign }: { campaign: Campaign }): ReactEle
   const { publishCampaign, isPublishing } = usePublishCampaign();
   const { id: campaignId, status } = campaign;
   const isEditable = status !== 'archived';
+  const hasRoomForBadge = useWindowDimensions().width >= NARROW_WINDOW_WIDTH;
+  // Beside a stopped campaign, "Live" would read as its status.
+  const badge = status === 'active' ? <LiveBadge /> : <CampaignStatusBadge status={status} />;
 
   const confirmTransition = (nextTransition: StopTransition): void => {
     menu.close();
@@ -38,8 +43,7 @@ export function DashboardActions({ campaign }: { campaign: Campaign }): ReactEle
 
   return (
     <>
-      {/* Beside a stopped campaign, "Live" would read as its status. */}
-      {status === 'active' ? <LiveBadge /> : <CampaignStatusBadge status={status} />}
+      {hasRoomForBadge ? badge : null}
       <IconButton icon="dots-horizontal" label={t('dashboard.actions.title')} onPress={menu.open} />
       <BottomSheet
         isOpen={menu.isOpen}

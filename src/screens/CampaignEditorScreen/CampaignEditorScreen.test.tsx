@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { Category } from '@/api/types';
 import type { BrandOwnerOptions } from '@dev/scenario';
 import { createTestServer, enterText, pressButton, renderApp, selectOption } from '@test/app';
 

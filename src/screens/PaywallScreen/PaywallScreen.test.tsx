@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import type { Brand } from '@/api/types';
 import type { Billing, BillingResult } from '@/services';
 import { unavailableBilling } from '@/services/billing';
 import {

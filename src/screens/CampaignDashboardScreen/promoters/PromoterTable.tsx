@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   cell: { alignItems: 'flex-end' },
   clicks: { minWidth: 48 },
   conversions: { minWidth: 52 },
-  earnings: { minWidth: 88 },
+  earnings: { minWidth: 88, paddingLeft: spacing.sm },
 });
