@@ -67,4 +67,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/playwright/**'],
+    // Playwright requires an object pattern as a fixture's first parameter, even an empty one.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -22,6 +22,7 @@ export default defineConfig<ServerOptions>({
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
         timezoneId: 'UTC',
+        permissions: ['clipboard-read', 'clipboard-write'],
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
       },

@@ -41,9 +41,9 @@ async function reportSale(
     return;
   }
 
-  const clickId = await scenario.createClick(link, random.pickItem(demoPromoter.channels));
+  const channel = random.pickItem(demoPromoter.channels);
   const saleAmount = random.pickItem(demoCampaign.saleAmounts);
-  const conversion = await scenario.sendPostback(campaign, { clickId, saleAmount });
+  const conversion = await scenario.createConversion(referral, { channel, saleAmount });
   const { orderRef } = conversion;
   if (random.getFraction() < REJECTION_RATE) {
     await scenario.rejectConversion(owner, conversion, random.pickItem(REJECTION_REASONS));

@@ -51,6 +51,10 @@ export interface BrandOwnerOptions extends UserOptions {
   hasPlan?: boolean;
 }
 
+interface ConversionOptions extends Partial<Schemas['PostbackRequest']> {
+  channel?: Channel;
+}
+
 const SANDBOX_PLAN_ID = 'brand_monthly';
 const DEFAULT_PROFILE = { country: 'US', currency: DEFAULT_CURRENCY };
 const DEFAULT_BRAND: CreateBrandRequest = {
@@ -181,7 +185,7 @@ export class Scenario extends ServerControls {
   async sendPostback(
     campaign: CampaignReference,
     fields: Partial<Schemas['PostbackRequest']>,
-  ): Promise<Schemas['PostbackResponse']> {
+  ): Promise<Schemas['PostbackOutcome']> {
     const orderRef = String(++this.lastOrderNumber);
     const secret = fields.secret ?? (await this.getSecret(campaign));
     return this.createClient().post('/postback/{campaignId}', {
@@ -204,10 +208,12 @@ export class Scenario extends ServerControls {
   /** Clicks the referral's link and reports a sale, of 50.00 by default. */
   async createConversion(
     { campaign, link }: Pick<Referral, 'campaign' | 'link'>,
-    fields?: Partial<Schemas['PostbackRequest']>,
+    { channel, ...fields }: ConversionOptions = {},
   ): Promise<Conversion> {
-    const clickId = await this.createClick(link);
-    return this.sendPostback(campaign, { clickId, saleAmount: '50', ...fields });
+    const clickId = await this.createClick(link, channel);
+    const outcome = await this.sendPostback(campaign, { clickId, saleAmount: '50', ...fields });
+    if ('test' in outcome) throw new Error('a test postback creates no conversion');
+    return outcome;
   }
 
   approveConversion(owner: Account, { id }: Pick<Conversion, 'id'>): Promise<Conversion> {

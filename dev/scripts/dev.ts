@@ -6,13 +6,14 @@ import { parseArgs } from 'node:util';
 import { checkDatabase } from './database';
 import { runExpo } from './expo';
 import { startFakeServer } from './fakeServer';
+import type { RunningServer } from './httpServer';
 import { requireFreePort } from './ports';
 import { runScript } from './processes';
-import { buildRustServer, startRustServer, type RunningServer } from './rustServer';
+import { buildRustServer, startRustServer } from './rustServer';
 import { getExpoPort, getServerAddress, type ServerAddress } from './settings';
 
 function printCode(email: string, code: string): void {
-  console.log(`Mail to ${email}: ${code} is your Vouchmint code`);
+  console.log(`Mail to ${email}: ${code} is your Vouchmint sign-in code`);
 }
 
 async function buildAndStartRustServer(

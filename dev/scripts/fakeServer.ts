@@ -1,31 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
-import { getRequestListener } from '@hono/node-server';
-
 import { createFakeServer, type FakeServerOptions } from '../server';
 import { runJobs } from '../server/domain/jobs';
-import type { RunningServer } from './rustServer';
+import { startHttpServer, type RunningServer } from './httpServer';
 import type { ServerAddress } from './settings';
 
 const JOB_INTERVAL_MS = 2000;
 const KEEP_ALIVE_INTERVAL_MS = 15_000;
-
-export async function startHttpServer(
-  fetch: Parameters<typeof getRequestListener>[0],
-  { host, port }: Pick<ServerAddress, 'host' | 'port'>,
-): Promise<RunningServer> {
-  const server = createServer(getRequestListener(fetch, { overrideGlobalObjects: false }));
-  await once(server.listen(port, host), 'listening');
-  const stopped = once(server, 'close');
-  return {
-    stopped,
-    stop: async () => {
-      server.close().closeAllConnections();
-      await stopped;
-    },
-  };
-}
 
 /** Serves an empty fake server on a port, with its jobs running. */
 export async function startFakeServer(

@@ -2,6 +2,7 @@ import type { SpawnOptions } from 'node:child_process';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
+import type { RunningServer } from './httpServer';
 import { runProcess } from './processes';
 import { ROOT_DIRECTORY, type ServerAddress } from './settings';
 
@@ -9,12 +10,6 @@ const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 const DEV_BINARY = path.join(SERVER_DIRECTORY, 'target/debug/vouchmint-dev');
 const HEALTH_POLL_INTERVAL_MS = 50;
 const HEALTH_TIMEOUT_MS = 5000;
-
-export interface RunningServer {
-  /** Settles when the server has stopped, and rejects if it failed. */
-  stopped: Promise<unknown>;
-  stop: () => Promise<void>;
-}
 
 export function buildRustServer(signal: AbortSignal): Promise<void> {
   // In its own process group, because Cargo does not pass SIGTERM on to the compilers.

@@ -3,14 +3,10 @@ import { seedDemoData } from '../demo';
 import { TEST_LOGINS } from '../demo/logins';
 import { Scenario } from '../scenario';
 import { checkDatabase } from './database';
+import type { RunningServer } from './httpServer';
 import { requireFreePort } from './ports';
 import { runScript } from './processes';
-import {
-  buildRustServer,
-  isServerHealthy,
-  startRustServer,
-  type RunningServer,
-} from './rustServer';
+import { buildRustServer, isServerHealthy, startRustServer } from './rustServer';
 import { getServerAddress, LOOPBACK_HOST, type ServerAddress } from './settings';
 
 async function startTemporaryServer(

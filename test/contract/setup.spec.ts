@@ -50,7 +50,12 @@ test('a test postback reports the commission and creates nothing', async ({ scen
 test('the log lists each result, newest first', async ({ scenario }) => {
   await scenario.createConversion(referral, { orderRef: 'first' });
   await scenario.createConversion(referral, { orderRef: 'first' });
-  await scenario.createConversion(referral, { orderRef: 'second', test: true });
+  await scenario.sendPostback(referral.campaign, {
+    orderRef: 'second',
+    clickId: setup.testClickId,
+    saleAmount: '50',
+    test: true,
+  });
   await expectRefusal(
     scenario.createConversion(referral, { orderRef: 'third', currency: 'EUR' }),
     422,

@@ -3,7 +3,6 @@ import {
   enterText,
   expect,
   expectMetric,
-  expectText,
   getButton,
   getSheet,
   joinCampaign,
@@ -29,7 +28,7 @@ test('a new brand publishes, a new promoter joins, and a postback appears live',
   await publishCampaign(brandPage, 'Fresh beans', '12');
   await selectOption(brandPage, 'Setup');
   const postbackUrl = await copyText(getButton(brandPage, 'Copy Postback URL'));
-  const secret = await copyText(getButton(brandPage, /^Copy .*secret/i));
+  const secret = await copyText(getButton(brandPage, 'Copy Campaign secret'));
 
   const promoterPage = await openApp('/');
   await startOnboarding(promoterPage, scenario, 'Promoter');

@@ -14,9 +14,8 @@ export function createShop({ scriptUrl, postbackUrl, secret }: Setup) {
       const { rclid } = await context.req.parseBody();
       const { status } = await fetch(postbackUrl, {
         method: 'POST',
-        headers: { 'Content-Type': 'application/json' },
+        headers: { Authorization: `Bearer ${secret}`, 'Content-Type': 'application/json' },
         body: JSON.stringify({
-          secret,
           orderRef: '1001',
           clickId: rclid,
           saleAmount: '50.00',

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Account } from '@dev/scenario';
 import { PREVIEW_API_HOST, PREVIEW_DIRECTORY } from '@dev/scripts/expo';
-import { startHttpServer } from '@dev/scripts/fakeServer';
+import { startHttpServer } from '@dev/scripts/httpServer';
 import { probePort } from '@dev/scripts/ports';
 import { LOOPBACK_HOST } from '@dev/scripts/settings';
 import { serveStatic } from '@hono/node-server/serve-static';

@@ -126,6 +126,15 @@ export function getUnreservedFunds(
   return getExcess(getBrandBalance(state, brand, currency).funded, reserved, currency);
 }
 
+function estimateCommission(campaign: CampaignRow, conversions: ConversionRow[]): Decimal {
+  const approved = filterByState(conversions, APPROVED_STATES);
+  const sample = approved.length > 0 ? approved : filterByState(conversions, ['pending']);
+  // Before the first sale, a percent stands for the commission on a sale of 100.
+  return campaign.commissionType === 'percent' && sample.length > 0
+    ? Decimal.div(sumCommission(sample, campaign.currency), sample.length)
+    : new Decimal(campaign.commissionValue);
+}
+
 export function getPaymentRecord(state: State, campaign: CampaignRow): PaymentRecord {
   const { brand, currency } = campaign;
   const startDay = getDay(addTime(state.now, 1 - PAYMENT_RECORD_DAYS, 'days'));
@@ -139,11 +148,7 @@ export function getPaymentRecord(state: State, campaign: CampaignRow): PaymentRe
   const approvedCommission = new Decimal(sumCommission(conversions, currency, APPROVED_STATES));
   const hasRecord = decidedCount >= MIN_DECIDED_CONVERSIONS;
 
-  // Before the first approval, a percent stands for the commission on a sale of 100.
-  const typicalCommission =
-    campaign.commissionType === 'percent' && approvedCount > 0
-      ? approvedCommission.div(approvedCount)
-      : campaign.commissionValue;
+  const typicalCommission = estimateCommission(campaign, conversions);
   const { pending, shortfall } = getBrandBalance(state, brand, currency);
   const unreservedFunds = getUnreservedFunds(state, brand, currency);
   return {

@@ -52,7 +52,7 @@ function refusePostback(code: string, message: string): never {
 
 function parseAmount(name: string, input: string, currency: string): string {
   if (!isDecimal(input))
-    refusePostback('invalid_amount', `${name} must be a decimal of at least 0, got ${input}`);
+    refusePostback('invalid_parameter', `${name} must be a decimal of at least 0, got ${input}`);
   return roundMoney(input, currency);
 }
 
