@@ -1,9 +1,9 @@
-import { createTypography } from './typography';
+import { createTypography, SYSTEM_FONT_FAMILY } from './typography';
 
 test.each(['ja', 'zh-Hans'])('%s uses the system font at the same weight', (language) => {
   const { row } = createTypography(language);
 
-  expect(row.fontFamily).toBeUndefined();
+  expect(row.fontFamily).toBe(SYSTEM_FONT_FAMILY);
   expect(row.fontWeight).toBe('600');
 });
 

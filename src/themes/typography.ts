@@ -26,11 +26,14 @@ const brandFonts: FontSet = {
   semibold: { fontFamily: 'Outfit_600SemiBold' },
 };
 
+// Named explicitly because SVG text, as in charts, does not share the default font of Text.
+export const SYSTEM_FONT_FAMILY = Platform.select({ ios: 'System', default: 'sans-serif' });
+
 const systemFonts: FontSet = {
-  display: { fontWeight: '500' },
-  regular: { fontWeight: '400' },
-  medium: { fontWeight: '500' },
-  semibold: { fontWeight: '600' },
+  display: { fontFamily: SYSTEM_FONT_FAMILY, fontWeight: '500' },
+  regular: { fontFamily: SYSTEM_FONT_FAMILY, fontWeight: '400' },
+  medium: { fontFamily: SYSTEM_FONT_FAMILY, fontWeight: '500' },
+  semibold: { fontFamily: SYSTEM_FONT_FAMILY, fontWeight: '600' },
 };
 
 /** Builds the type scale. Outfit and Unbounded have no Japanese or Chinese glyphs. */
