@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Switch } from 'react-native';
 
 import type { PushPermission } from '@/services';
 import { createTestServer, createTestServices, pressButton, renderApp, setSwitch } from '@test/app';
@@ -28,7 +28,9 @@ test('turns a switch back on when the change is not saved', async () => {
   await setSwitch('Payments', false);
 
   await screen.findByText('Try again later.');
-  expect(await screen.findByRole('switch', { name: 'Payments', checked: true })).toBeOnTheScreen();
+  // Testing Library reads a checked state only from the iOS switch.
+  const getSwitchValues = () => screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value);
+  await waitFor(() => expect(getSwitchValues()).toEqual([true, true, true]));
 });
 
 test('requests push permission with Turn on', async () => {
