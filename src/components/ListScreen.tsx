@@ -37,9 +37,7 @@ export interface ListScreenProps<Item> extends ScreenProps {
   layout?: 'cards' | 'grouped';
   /** Content at the top of the panel, before the items. */
   listHeader?: ReactNode;
-  /** Content at the bottom of the panel, after the items. */
-  listFooter?: ReactNode;
-  /** Hides the items and their states, leaving `listHeader` and `listFooter`. */
+  /** Hides the items and their states, leaving `listHeader`. */
   isListHidden?: boolean;
   emptyState: ReactNode;
   skeleton?: ReactNode;
@@ -54,7 +52,6 @@ export function ListScreen<Item>({
   keyExtractor,
   layout = 'cards',
   listHeader,
-  listFooter,
   isListHidden = false,
   emptyState,
   skeleton = <ListSkeleton layout={layout} />,
@@ -92,7 +89,6 @@ export function ListScreen<Item>({
             action={{ label: t('common.retry'), onPress: loadNextPage }}
           />
         ) : null}
-        {listFooter}
       </View>
       <ContentPanelEnd hasFooter={Boolean(screenProps.footer)} />
     </SurfaceContext>
