@@ -32,23 +32,23 @@ errors.mail_unavailable:
 
 errors.promoter_role_required:
   en: 'Switch to the Promoter role in Profile to do this.'
-  es: 'Cambia al rol de promotor en Perfil para hacer esto.'
-  fr: 'Passez au rôle Promoteur dans Profil pour continuer.'
-  de: 'Wechsle dafür im Profil zur Rolle Promoter.'
-  pt-BR: 'Mude para a função de promotor no Perfil para fazer isso.'
-  it: 'Passa al ruolo Promoter nel Profilo per continuare.'
-  ja: 'この操作には、プロフィールでプロモーターに切り替えてください。'
-  zh-Hans: '请先在个人资料中切换为推广者身份。'
+  es: 'Cambia al rol Afiliado en Perfil para hacer esto.'
+  fr: 'Passez au rôle Affilié dans Profil pour continuer.'
+  de: 'Wechsle dafür im Profil zur Rolle Affiliate.'
+  pt-BR: 'Mude para a função Afiliado no Perfil para fazer isso.'
+  it: 'Passa al ruolo Affiliato nel Profilo per continuare.'
+  ja: 'この操作には、マイページでパートナーに切り替えてください。'
+  zh-Hans: '请先在“我的”中切换为推广者身份。'
 
 errors.brand_role_required:
   en: 'Switch to the Brand role in Profile to do this.'
-  es: 'Cambia al rol de marca en Perfil para hacer esto.'
+  es: 'Cambia al rol Marca en Perfil para hacer esto.'
   fr: 'Passez au rôle Marque dans Profil pour continuer.'
   de: 'Wechsle dafür im Profil zur Rolle Marke.'
-  pt-BR: 'Mude para a função de marca no Perfil para fazer isso.'
+  pt-BR: 'Mude para a função Marca no Perfil para fazer isso.'
   it: 'Passa al ruolo Brand nel Profilo per continuare.'
-  ja: 'この操作には、プロフィールでブランドに切り替えてください。'
-  zh-Hans: '请先在个人资料中切换为品牌身份。'
+  ja: 'この操作には、マイページでブランドに切り替えてください。'
+  zh-Hans: '请先在“我的”中切换为品牌身份。'
 
 errors.brand_required:
   en: 'Add your brand’s details first.'
@@ -106,7 +106,7 @@ mail.payout_email.subject:
   fr: '%{code} est votre code pour modifier votre e-mail de versement Vouchmint'
   de: '%{code} ist dein Code zum Ändern deiner Auszahlungs-E-Mail bei Vouchmint'
   pt-BR: '%{code} é o seu código para alterar o e-mail de recebimento no Vouchmint'
-  it: '%{code} è il codice per cambiare l’email per i pagamenti di Vouchmint'
+  it: '%{code} è il codice per cambiare l’email di accredito di Vouchmint'
   ja: '%{code} はVouchmintの受取用メールアドレスの変更コードです'
   zh-Hans: '%{code} 是你更改 Vouchmint 收款邮箱的验证码'
 
@@ -116,7 +116,7 @@ mail.payout_email.title:
   fr: 'Confirmez votre nouvel e-mail de versement'
   de: 'Bestätige deine neue Auszahlungs-E-Mail'
   pt-BR: 'Confirme seu novo e-mail de recebimento'
-  it: 'Conferma la nuova email per i pagamenti'
+  it: 'Conferma la nuova email di accredito'
   ja: '受取用メールアドレスの変更確認'
   zh-Hans: '确认新的收款邮箱'
 
@@ -133,7 +133,7 @@ mail.payout_email.instruction:
 mail.payout_email.warning:
   en: 'Never share this code. If you didn’t ask for it, someone else is signed in to your account: open Settings and sign out on all devices.'
   es: 'No compartas este código. Si no lo pediste, otra persona ha entrado en tu cuenta: abre Ajustes y cierra sesión en todos los dispositivos.'
-  fr: 'Ne communiquez jamais ce code. Si vous ne l’avez pas demandé, quelqu’un d’autre est connecté à votre compte : ouvrez les réglages et déconnectez tous les appareils.'
+  fr: 'Ne communiquez jamais ce code. Si vous ne l’avez pas demandé, quelqu’un d’autre est connecté à votre compte : ouvrez Réglages et déconnectez tous les appareils.'
   de: 'Gib diesen Code nie weiter. Wenn du ihn nicht angefordert hast, ist jemand anderes in deinem Konto angemeldet: Öffne die Einstellungen und melde dich auf allen Geräten ab.'
   pt-BR: 'Nunca compartilhe este código. Se você não o pediu, outra pessoa entrou na sua conta: abra as Configurações e saia de todos os dispositivos.'
   it: 'Non condividere mai questo codice. Se non l’hai richiesto, qualcun altro ha accesso al tuo account: apri le Impostazioni ed esci da tutti i dispositivi.'

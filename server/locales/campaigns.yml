@@ -4,11 +4,11 @@ errors.plan_required:
   en: 'You need an active plan to create and publish campaigns.'
   es: 'Necesitas un plan activo para crear y publicar campañas.'
   fr: 'Un abonnement actif est nécessaire pour créer et publier des campagnes.'
-  de: 'Du brauchst einen aktiven Tarif, um Kampagnen zu erstellen und zu veröffentlichen.'
+  de: 'Du brauchst ein aktives Abo, um Kampagnen zu erstellen und zu veröffentlichen.'
   pt-BR: 'Você precisa de um plano ativo para criar e publicar campanhas.'
   it: 'Per creare e pubblicare campagne serve un piano attivo.'
-  ja: 'キャンペーンの作成と公開には、有効なプランが必要です。'
-  zh-Hans: '需要有效的套餐才能创建和发布推广活动。'
+  ja: '案件の作成と公開には、有効なプランが必要です。'
+  zh-Hans: '需要有效的套餐才能创建和发布活动。'
 
 errors.budget_cap_reached:
   en: 'This month’s budget is used up. Raise or remove the cap, or publish next month.'
@@ -27,8 +27,8 @@ errors.campaign_archived:
   de: 'Diese Kampagne ist archiviert und kann nicht mehr geändert werden.'
   pt-BR: 'Esta campanha está arquivada e não pode ser alterada.'
   it: 'Questa campagna è archiviata e non può essere modificata.'
-  ja: 'このキャンペーンはアーカイブ済みのため変更できません。'
-  zh-Hans: '此推广活动已归档，无法更改。'
+  ja: 'この案件は終了しているため変更できません。'
+  zh-Hans: '此活动已归档，无法更改。'
 
 errors.campaign_not_active:
   en: 'This campaign isn’t active right now.'
@@ -37,18 +37,18 @@ errors.campaign_not_active:
   de: 'Diese Kampagne ist derzeit nicht aktiv.'
   pt-BR: 'Esta campanha não está ativa no momento.'
   it: 'Questa campagna al momento non è attiva.'
-  ja: 'このキャンペーンは現在実施されていません。'
-  zh-Hans: '此推广活动目前未在进行中。'
+  ja: 'この案件は現在公開されていません。'
+  zh-Hans: '此活动目前未在进行中。'
 
 fields.destination_required:
-  en: 'Enter the address that links open, or accept sales by code.'
-  es: 'Escribe la dirección que abrirán los enlaces o acepta ventas por código.'
-  fr: 'Saisissez l’adresse que les liens ouvrent, ou acceptez les ventes par code.'
-  de: 'Gib die Zieladresse der Links ein oder erlaube Verkäufe per Code.'
-  pt-BR: 'Informe o endereço que os links abrem ou aceite vendas por código.'
-  it: 'Inserisci l’indirizzo che i link aprono oppure accetta le vendite con codice.'
-  ja: 'リンク先のURLを入力するか、コードによる販売を有効にしてください。'
-  zh-Hans: '请输入链接的目标网址，或启用推广码销售。'
+  en: 'Enter the page that links should open, or turn on Sales by code.'
+  es: 'Escribe la página que abrirán los enlaces o activa Ventas por código.'
+  fr: 'Saisissez la page à ouvrir ou activez Ventes par code.'
+  de: 'Gib die Zielseite der Links ein oder aktiviere „Verkäufe per Code“.'
+  pt-BR: 'Informe a página que os links abrem ou ative Vendas por código.'
+  it: 'Inserisci la pagina da aprire o attiva Vendite con codice.'
+  ja: 'リンク先を入力するか、「紹介コードでの売上」をオンにしてください。'
+  zh-Hans: '请输入落地页，或开启“推广码销售”。'
 
 fields.percent_out_of_range:
   en: 'Enter a percentage above 0 and up to 100.'
@@ -87,8 +87,8 @@ fields.fixed_after_publication:
   de: 'Währung und Provisionsart lassen sich nach der Veröffentlichung nicht mehr ändern.'
   pt-BR: 'A moeda e o tipo de comissão não podem mudar depois que a campanha é publicada.'
   it: 'Valuta e tipo di commissione non si possono cambiare dopo la pubblicazione della campagna.'
-  ja: 'キャンペーンの公開後は、通貨と報酬タイプを変更できません。'
-  zh-Hans: '推广活动发布后，无法更改货币和佣金类型。'
+  ja: '案件の公開後は、通貨と報酬タイプを変更できません。'
+  zh-Hans: '活动发布后，无法更改货币和佣金类型。'
 
 fields.unsupported_period:
   en: 'Choose 7, 30 or 90 days.'

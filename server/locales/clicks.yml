@@ -32,7 +32,7 @@ pages.link_unavailable.title:
 
 pages.link_unavailable.message:
   en: 'We couldn’t open this link just now. Wait a few seconds, then reload the page.'
-  es: 'No hemos podido abrir este enlace. Espera unos segundos y vuelve a cargar la página.'
+  es: 'No pudimos abrir este enlace. Espera unos segundos y vuelve a cargar la página.'
   fr: 'Nous n’avons pas pu ouvrir ce lien. Patientez quelques secondes, puis actualisez la page.'
   de: 'Wir konnten diesen Link gerade nicht öffnen. Warte ein paar Sekunden und lade die Seite neu.'
   pt-BR: 'Não foi possível abrir este link agora. Aguarde alguns segundos e recarregue a página.'

@@ -8,4 +8,4 @@ errors.withdrawal_in_progress:
   pt-BR: 'Há um saque em andamento. Você poderá excluir sua conta quando ele for concluído.'
   it: 'C’è un prelievo in corso. Potrai eliminare l’account quando sarà concluso.'
   ja: '処理中の出金があります。完了後にアカウントを削除できます。'
-  zh-Hans: '有一笔提现正在处理中，完成后即可删除账户。'
+  zh-Hans: '有一笔提现正在处理中，完成后即可注销账户。'

@@ -14,9 +14,9 @@ pages.statement_expired.message:
   en: 'Go back to the app and download the statement again.'
   es: 'Vuelve a la app y descarga el extracto de nuevo.'
   fr: 'Retournez dans l’application et téléchargez à nouveau le relevé.'
-  de: 'Kehre zur App zurück und lade die Abrechnung erneut herunter.'
+  de: 'Kehre zur App zurück und lade den Auszug erneut herunter.'
   pt-BR: 'Volte para o app e baixe o extrato novamente.'
-  it: 'Torna all’app e scarica di nuovo l’estratto conto.'
+  it: 'Torna all’app e scarica di nuovo l’estratto.'
   ja: 'アプリに戻って、もう一度明細をダウンロードしてください。'
   zh-Hans: '请返回应用重新下载对账单。'
 
@@ -37,8 +37,8 @@ statements.campaign:
   de: 'Kampagne'
   pt-BR: 'Campanha'
   it: 'Campagna'
-  ja: 'キャンペーン'
-  zh-Hans: '推广活动'
+  ja: '案件'
+  zh-Hans: '活动'
 
 statements.brand:
   en: 'Brand'
@@ -52,22 +52,22 @@ statements.brand:
 
 statements.promoter:
   en: 'Promoter'
-  es: 'Promotor'
+  es: 'Afiliado'
   fr: 'Affilié'
-  de: 'Promoter'
-  pt-BR: 'Divulgador'
-  it: 'Promoter'
-  ja: 'プロモーター'
+  de: 'Affiliate'
+  pt-BR: 'Afiliado'
+  it: 'Affiliato'
+  ja: 'パートナー'
   zh-Hans: '推广者'
 
 statements.link_code:
   en: 'Link code'
-  es: 'Código del enlace'
-  fr: 'Code du lien'
-  de: 'Link-Code'
-  pt-BR: 'Código do link'
-  it: 'Codice del link'
-  ja: 'リンクコード'
+  es: 'Código del afiliado'
+  fr: 'Code de l’affilié'
+  de: 'Affiliate-Code'
+  pt-BR: 'Código do afiliado'
+  it: 'Codice dell’affiliato'
+  ja: '紹介コード'
   zh-Hans: '推广码'
 
 statements.order_ref:
@@ -154,11 +154,11 @@ statements.approved_at:
   en: 'Approved (UTC)'
   es: 'Fecha de aprobación (UTC)'
   fr: 'Date de validation (UTC)'
-  de: 'Bestätigt am (UTC)'
+  de: 'Freigegeben am (UTC)'
   pt-BR: 'Data de aprovação (UTC)'
   it: 'Data di approvazione (UTC)'
   ja: '承認日時（UTC）'
-  zh-Hans: '批准时间（UTC）'
+  zh-Hans: '通过时间（UTC）'
 
 statements.completed_at:
   en: 'Completed (UTC)'
@@ -176,7 +176,7 @@ statements.payout_email:
   fr: 'E-mail de versement'
   de: 'Auszahlungs-E-Mail'
   pt-BR: 'E-mail de recebimento'
-  it: 'Email per i pagamenti'
+  it: 'Email di accredito'
   ja: '受取用メールアドレス'
   zh-Hans: '收款邮箱'
 
@@ -224,7 +224,7 @@ statements.statuses.pending:
   en: 'Pending'
   es: 'Pendiente'
   fr: 'En attente'
-  de: 'Ausstehend'
+  de: 'Offen'
   pt-BR: 'Pendente'
   it: 'In sospeso'
   ja: '承認待ち'
@@ -235,7 +235,7 @@ statements.statuses.awaiting_funds:
   es: 'A la espera de fondos de la marca'
   fr: 'En attente des fonds de la marque'
   de: 'Wartet auf Guthaben der Marke'
-  pt-BR: 'Aguardando fundos da marca'
+  pt-BR: 'Aguardando saldo da marca'
   it: 'In attesa dei fondi del brand'
   ja: 'ブランドの入金待ち'
   zh-Hans: '等待品牌充值'
@@ -244,11 +244,11 @@ statements.statuses.approved:
   en: 'Approved'
   es: 'Aprobado'
   fr: 'Validé'
-  de: 'Bestätigt'
+  de: 'Freigegeben'
   pt-BR: 'Aprovado'
   it: 'Approvato'
   ja: '承認済み'
-  zh-Hans: '已批准'
+  zh-Hans: '已通过'
 
 statements.statuses.rejected:
   en: 'Rejected'
@@ -257,7 +257,7 @@ statements.statuses.rejected:
   de: 'Abgelehnt'
   pt-BR: 'Recusado'
   it: 'Rifiutato'
-  ja: '却下'
+  ja: '否認'
   zh-Hans: '已拒绝'
 
 statements.statuses.voided:
@@ -285,8 +285,8 @@ statements.statuses.processing:
   es: 'En proceso'
   fr: 'En cours'
   de: 'In Bearbeitung'
-  pt-BR: 'Em processamento'
-  it: 'In elaborazione'
+  pt-BR: 'Processando'
+  it: 'In corso'
   ja: '処理中'
   zh-Hans: '处理中'
 
@@ -313,10 +313,10 @@ statements.statuses.failed:
 statements.statuses.created:
   en: 'Awaiting payment'
   es: 'Pendiente de pago'
-  fr: 'En attente de paiement'
+  fr: 'Paiement attendu'
   de: 'Zahlung ausstehend'
   pt-BR: 'Aguardando pagamento'
-  it: 'In attesa di pagamento'
+  it: 'Pagamento atteso'
   ja: '入金待ち'
   zh-Hans: '等待付款'
 

@@ -17,5 +17,5 @@ fields.invalid_country:
   de: 'Wähle ein Land aus der Liste.'
   pt-BR: 'Escolha um país da lista.'
   it: 'Scegli un paese dall’elenco.'
-  ja: '一覧から国または地域を選んでください。'
+  ja: '一覧から国・地域を選んでください。'
   zh-Hans: '请从列表中选择国家或地区。'

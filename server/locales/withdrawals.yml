@@ -26,6 +26,6 @@ errors.payout_email_missing:
   fr: 'Indiquez un e-mail de versement avant d’effectuer un retrait.'
   de: 'Lege zuerst eine Auszahlungs-E-Mail fest.'
   pt-BR: 'Defina um e-mail de recebimento antes de sacar.'
-  it: 'Imposta un’email per i pagamenti prima di prelevare.'
+  it: 'Imposta un’email di accredito prima di prelevare.'
   ja: '出金する前に、受取用メールアドレスを設定してください。'
   zh-Hans: '提现前请先设置收款邮箱。'

@@ -196,7 +196,7 @@ async fn german_statement_uses_semicolons_and_decimal_commas() {
     let csv = download_text(&app, &client, "promoter_conversions").await;
 
     assert!(csv.contains("Datum (UTC);Kampagne;Marke;"), "{csv}");
-    assert!(csv.contains(";50,00;0,00;6,00;USD;Ausstehend;"), "{csv}");
+    assert!(csv.contains(";50,00;0,00;6,00;USD;Offen;"), "{csv}");
 }
 
 #[tokio::test]
