@@ -30,7 +30,7 @@ export function BrandFields(): ReactElement {
       />
       <SelectField
         name="category"
-        label={t('onboarding.brand.category')}
+        label={t('common.category')}
         options={CATEGORIES.map((value) => ({ value, label: t(`categories.singular.${value}`) }))}
       />
       <TextField

@@ -4,17 +4,13 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { DEFAULT_LANGUAGE, findLanguage, type Language } from './languages';
-import { en } from './locales/en';
+import { resources } from './locales';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof resources.en;
   }
 }
-
-export const resources = {
-  en: { translation: en },
-};
 
 export const i18n = createInstance();
 

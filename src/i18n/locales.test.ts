@@ -1,4 +1,4 @@
-import { resources } from './instance';
+import { resources } from './locales';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 

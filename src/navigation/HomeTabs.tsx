@@ -36,31 +36,34 @@ export function HomeTabs(): ReactElement {
       <Tabs.Screen
         name="Discover"
         component={DiscoverScreen}
-        options={{ title: t('tabs.discover'), tabBarIcon: createTabBarIcon('compass-outline') }}
+        options={{ title: t('discover.title'), tabBarIcon: createTabBarIcon('compass-outline') }}
       />
       {tabNames.includes('MyLinks') ? (
         <Tabs.Screen
           name="MyLinks"
           component={MyLinksScreen}
-          options={{ title: t('tabs.links'), tabBarIcon: createTabBarIcon('link-variant') }}
+          options={{ title: t('links.title'), tabBarIcon: createTabBarIcon('link-variant') }}
         />
       ) : null}
       {tabNames.includes('Campaigns') ? (
         <Tabs.Screen
           name="Campaigns"
           component={CampaignsScreen}
-          options={{ title: t('tabs.campaigns'), tabBarIcon: createTabBarIcon('bullhorn-outline') }}
+          options={{
+            title: t('campaigns.title'),
+            tabBarIcon: createTabBarIcon('bullhorn-outline'),
+          }}
         />
       ) : null}
       <Tabs.Screen
         name="Earnings"
         component={EarningsScreen}
-        options={{ title: t('tabs.earnings'), tabBarIcon: createTabBarIcon('wallet-outline') }}
+        options={{ title: t('earnings.title'), tabBarIcon: createTabBarIcon('wallet-outline') }}
       />
       <Tabs.Screen
         name="Profile"
         component={ProfileScreen}
-        options={{ title: t('tabs.profile'), tabBarIcon: createTabBarIcon('account-outline') }}
+        options={{ title: t('profile.title'), tabBarIcon: createTabBarIcon('account-outline') }}
       />
     </Tabs.Navigator>
   );

@@ -36,7 +36,7 @@ export function LinkQrCode({ url, code }: LinkQrCodeProps): ReactElement {
           <Text
             variant="figureSmall"
             align="center"
-            aria-label={`${t('linkSheet.code')}: ${[...code].join(' ')}`}
+            aria-label={`${t('channels.code')}: ${[...code].join(' ')}`}
             style={styles.code}
           >
             {code}

@@ -30,7 +30,7 @@ export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): Rea
           stats && (
             <View accessible style={styles.paid}>
               <Text variant="caption" color="onSurfaceVariant">
-                {t('campaigns.paid')}
+                {t('components.metrics.paid')}
               </Text>
               <MoneyText amount={stats.totals.commissionPaid} currency={stats.currency} />
             </View>

@@ -40,7 +40,7 @@ export function CampaignDetailScreen({
             <PaymentRecord campaign={campaign} />
             <EarningRules campaign={campaign} />
             <TextSection title={t('campaignDetail.terms')} text={campaign.terms} />
-            <SectionHeader title={t('campaignDetail.brand')} />
+            <SectionHeader title={t('brand.title')} />
             <RowGroup>
               <ListRow
                 leading={<BrandLogo {...campaign.brand} />}

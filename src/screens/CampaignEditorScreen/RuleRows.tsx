@@ -58,7 +58,7 @@ export function RuleRows({ isCurrencyLocked }: { isCurrencyLocked: boolean }): R
       )}
       <SelectRow
         name="category"
-        title={t('editor.category')}
+        title={t('common.category')}
         options={CATEGORIES.map((value) => ({ value, label: t(`categories.singular.${value}`) }))}
       />
       <SwitchRow
@@ -109,7 +109,7 @@ function BudgetCapRow({ currency }: { currency: string }): ReactElement {
       schema={createAmountSchema(currency).optional()}
       presets={['']}
       formatValue={formatCap}
-      inputProps={{ label: t('editor.budgetCap.amount'), inputMode: 'decimal', suffix: currency }}
+      inputProps={{ label: t('common.amount'), inputMode: 'decimal', suffix: currency }}
     />
   );
 }

@@ -46,8 +46,14 @@ export function OwnCampaignCard({ campaign }: { campaign: Campaign }): ReactElem
               label: t('components.metrics.conversions'),
               value: formatCompactCount(totals.conversions),
             },
-            { label: t('campaigns.owed'), value: formatMoney(totals.commissionOwed, currency) },
-            { label: t('campaigns.paid'), value: formatMoney(totals.commissionPaid, currency) },
+            {
+              label: t('components.metrics.owed'),
+              value: formatMoney(totals.commissionOwed, currency),
+            },
+            {
+              label: t('components.metrics.paid'),
+              value: formatMoney(totals.commissionPaid, currency),
+            },
           ]}
         />
       ) : null}

@@ -35,7 +35,7 @@ export function ConversionsScreen({
 
   return (
     <ListScreen
-      title={t('earnings.conversions.title')}
+      title={t('conversions.title')}
       actions={
         <IconButton
           icon="tray-arrow-down"
@@ -46,7 +46,7 @@ export function ConversionsScreen({
       }
       header={
         <ChipGroup<ConversionStatus | undefined>
-          label={t('earnings.conversions.filter')}
+          label={t('conversions.filter')}
           options={[
             { value: undefined, label: t('common.all') },
             ...STATUSES.map((value) => ({ value, label: t(`conversions.states.${value}`) })),
@@ -62,13 +62,13 @@ export function ConversionsScreen({
         status ? (
           <EmptyState
             icon="filter-variant"
-            title={t('earnings.conversions.noMatches')}
-            action={{ label: t('earnings.conversions.showAll'), onPress: selectStatus }}
+            title={t('conversions.noMatches')}
+            action={{ label: t('conversions.showAll'), onPress: selectStatus }}
           />
         ) : (
           <EmptyState
             icon="receipt-text-outline"
-            title={t('earnings.conversions.emptyTitle')}
+            title={t('conversions.emptyTitle')}
             message={t('earnings.conversions.emptyMessage')}
             action={{
               label: t('earnings.conversions.openLinks'),

@@ -72,7 +72,7 @@ export function DiscoverScreen(): ReactElement {
             onChangeText={setSearchText}
           />
           <ChipGroup
-            label={t('discover.category')}
+            label={t('common.category')}
             options={[
               { value: undefined, label: t('common.all') },
               ...CATEGORIES.map((value) => ({ value, label: t(`categories.plural.${value}`) })),
@@ -84,7 +84,7 @@ export function DiscoverScreen(): ReactElement {
       }
       listHeader={
         <SectionHeader
-          title={t('discover.campaigns')}
+          title={t('campaigns.title')}
           trailing={<SortButton value={sort} onChange={setSort} />}
         />
       }

@@ -69,7 +69,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
                 {link ? <InactiveCampaignBanner status={link.campaign.status} /> : null}
                 <DailyStatsChart days={stats.days} currency={stats.currency} />
                 <ChannelResults stats={stats} />
-                <SectionHeader title={t('linkStats.conversions')} />
+                <SectionHeader title={t('conversions.title')} />
               </>
             )}
           </QueryContent>
@@ -83,7 +83,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
         emptyState={
           <EmptyState
             icon="cart-check"
-            title={t('linkStats.empty.title')}
+            title={t('conversions.emptyTitle')}
             message={t('linkStats.empty.message')}
             action={link && { label: t('linkStats.empty.action'), onPress: sheet.open }}
           />

@@ -46,7 +46,10 @@ export function LinkCard({ link }: { link: Link }): ReactElement {
           metrics={[
             { label: t('components.metrics.clicks'), value: formatCount(link.clicks) },
             { label: t('components.metrics.conversions'), value: formatCount(link.conversions) },
-            { label: t('links.pending'), value: formatMoney(link.pendingEarnings, currency) },
+            {
+              label: t('components.metrics.pending'),
+              value: formatMoney(link.pendingEarnings, currency),
+            },
             {
               label: t('links.approved'),
               value: formatMoney(link.approvedEarnings, currency),

@@ -37,7 +37,7 @@ export function NotificationSettingsScreen(): ReactElement {
   }
 
   return (
-    <ScrollScreen title={t('settings.notifications.title')}>
+    <ScrollScreen title={t('notifications.title')}>
       <PushPermissionBanner />
       <RowSection label={t('settings.notifications.alerts')}>
         {ALERT_ROWS.map(({ category, icon }) => (

@@ -36,7 +36,7 @@ export function PayoutAccountScreen({
         }
         footer={
           <Button
-            label={t(step === 'requestCode' ? 'payoutAccount.requestCode' : 'common.save')}
+            label={t(step === 'requestCode' ? 'common.requestCode' : 'common.save')}
             requiresConnection
             isLoading={form.isSubmitting}
             onPress={form.submitForm}
@@ -71,7 +71,7 @@ export function PayoutAccountScreen({
             <Button
               variant="text"
               size="compact"
-              label={t('payoutAccount.resendCode')}
+              label={t('common.resendCode')}
               requiresConnection
               isLoading={isSendingCode}
               onPress={() => void sendCode().catch(showErrorToast)}

@@ -21,7 +21,7 @@ function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
   const { restorePlan, isRestoring } = useRestorePlan();
 
   return (
-    <RowSection label={t('profile.brand.label')}>
+    <RowSection label={t('onboarding.brand.title')}>
       <ListRow
         icon={brand ? undefined : 'storefront-outline'}
         leading={
@@ -42,7 +42,7 @@ function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
       {brand && (
         <ActionRow
           icon="restore"
-          title={t('profile.plan.restore')}
+          title={t('paywall.restore')}
           isLoading={isRestoring}
           onPress={restorePlan}
         />

@@ -35,7 +35,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         />
         <ListRow
           icon="bell-outline"
-          title={t('settings.notifications.title')}
+          title={t('notifications.title')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <PayoutAccountRow />

@@ -40,7 +40,7 @@ export function ResendButton({ email }: { email: string }): ReactElement {
     <Button
       variant="text"
       size="compact"
-      label={t('welcome.code.resend')}
+      label={t('common.resendCode')}
       isDisabled={remainingSeconds > 0}
       disabledReason={t('welcome.code.resendDelay', { count: remainingSeconds })}
       isLoading={requestCode.isPending}

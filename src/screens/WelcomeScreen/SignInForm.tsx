@@ -87,7 +87,7 @@ export function SignInForm(): ReactElement {
           onSubmitEditing={submitForm}
         />
         <Button
-          label={t('welcome.requestCode')}
+          label={t('common.requestCode')}
           isLoading={form.isSubmitting}
           isDisabled={isUnreachable}
           onPress={submitForm}

@@ -26,7 +26,7 @@ export function WelcomeIllustration(): ReactElement {
           {formatMoney('184.50', DEFAULT_CURRENCY)}
         </FixedText>
         <FixedText variant="caption" color="onMetricsCardVariant">
-          {t('welcome.sample.conversions', { count: 23 })}
+          {t('components.counts.conversions', { count: 23 })}
         </FixedText>
       </MetricsSurface>
       <Card style={styles.saleCard}>

@@ -34,7 +34,7 @@ export function useConversionsSection(
         title={t('dashboard.sections.conversions')}
         trailing={
           <SelectButton
-            label={t('dashboard.conversions.filter')}
+            label={t('conversions.filter')}
             options={statusOptions}
             value={status}
             onChange={setStatus}
@@ -45,13 +45,13 @@ export function useConversionsSection(
     emptyState: status ? (
       <EmptyState
         icon="filter-variant"
-        title={t('dashboard.conversions.noMatches')}
-        action={{ label: t('dashboard.conversions.showAll'), onPress: () => setStatus(undefined) }}
+        title={t('conversions.noMatches')}
+        action={{ label: t('conversions.showAll'), onPress: () => setStatus(undefined) }}
       />
     ) : (
       <EmptyState
         icon="cart-check"
-        title={t('dashboard.conversions.emptyTitle')}
+        title={t('conversions.emptyTitle')}
         message={t('dashboard.conversions.emptyMessage')}
       />
     ),

@@ -23,7 +23,7 @@ export function SecretControls({ campaignId, setup }: SecretControlsProps): Reac
 
   return (
     <>
-      <SectionHeader title={t('setup.security.title')} />
+      <SectionHeader title={t('settings.sections.security')} />
       <RowGroup>
         <ListRow
           accessible

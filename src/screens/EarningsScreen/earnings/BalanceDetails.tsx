@@ -20,7 +20,7 @@ export function BalanceDetails({ balance }: { balance?: PromoterBalance }): Reac
         <DetailRow
           icon="timer-sand"
           tone="warning"
-          title={t('earnings.awaitingFunds.title')}
+          title={t('conversions.states.awaitingFunds')}
           details={[t('earnings.awaitingFunds.description')]}
           trailing={<MoneyText amount={balance.awaitingFunds} currency={balance.currency} />}
           onPress={() => navigation.navigate('Conversions', { status: 'approved' })}
@@ -36,7 +36,7 @@ export function BalanceDetails({ balance }: { balance?: PromoterBalance }): Reac
       ) : null}
       <ListRow
         icon="receipt-text-outline"
-        title={t('earnings.conversions.title')}
+        title={t('conversions.title')}
         onPress={() => navigation.navigate('Conversions')}
       />
     </RowGroup>

@@ -26,7 +26,7 @@ export function PromoterEarnings({ viewSwitch }: { viewSwitch?: ReactNode }): Re
   const balance = balances.find(({ currency }) => currency === currencySelection.currency);
 
   const discoverAction = {
-    label: t('earnings.findCampaign'),
+    label: t('links.empty.action'),
     onPress: (): void => navigation.navigate('Home', { screen: 'Discover' }),
   };
 
@@ -39,8 +39,8 @@ export function PromoterEarnings({ viewSwitch }: { viewSwitch?: ReactNode }): Re
       currencySelection={currencySelection}
       figure={{ label: t('earnings.available'), amount: balance?.available }}
       metrics={[
-        { label: t('earnings.pending'), amount: balance?.pending },
-        { label: t('earnings.paid'), amount: balance?.paid },
+        { label: t('components.metrics.pending'), amount: balance?.pending },
+        { label: t('components.metrics.paid'), amount: balance?.paid },
       ]}
       action={
         <WithdrawAction

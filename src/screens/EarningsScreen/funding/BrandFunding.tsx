@@ -42,7 +42,7 @@ export function BrandFunding({ viewSwitch }: { viewSwitch?: ReactNode }): ReactE
       currencySelection={currencySelection}
       figure={{ label: t('funding.funded'), amount: balance?.funded }}
       metrics={[
-        { label: t('funding.owed'), amount: balance?.owed },
+        { label: t('components.metrics.owed'), amount: balance?.owed },
         { label: t('funding.shortfall'), amount: balance?.shortfall },
       ]}
       action={<FundAction currency={currencySelection.currency} shortfalls={shortfalls} />}

@@ -68,7 +68,7 @@ export function FundForm({
       <TextField
         name="amount"
         variant="figure"
-        label={t('funding.form.amount')}
+        label={t('common.amount')}
         hint={
           shortfall && t('funding.form.shortfallHint', { amount: formatMoney(shortfall, currency) })
         }
