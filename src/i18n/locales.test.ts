@@ -1,3 +1,5 @@
+import './polyfills';
+
 import { resources } from './locales';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
