@@ -52,11 +52,13 @@ pub async fn list_by_parent(
         .map(|state| state.to_value())
         .collect();
     // Merging one page per state lets a single (parent, state, id) index serve every filter.
+    // The state is matched as a range, so that the primary key cannot provide the order.
     let condition = format!(
         "conversions.id = ANY(ARRAY(
              SELECT page.id FROM unnest($2::text[]) AS listed (state), LATERAL (
-                 SELECT id FROM conversions WHERE {} = $1 AND state = listed.state AND id < $3
-                 ORDER BY id DESC LIMIT $4
+                 SELECT id FROM conversions
+                 WHERE {} = $1 AND state >= listed.state AND (state, id) < (listed.state, $3)
+                 ORDER BY state DESC, id DESC LIMIT $4
              ) AS page
              ORDER BY page.id DESC LIMIT $4
          ))",
