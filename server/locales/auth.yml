@@ -80,7 +80,7 @@ mail.sign_in.title:
   ja: 'ログインコード'
   zh-Hans: '你的登录验证码'
 
-mail.sign_in.instruction:
+mail.sign_in.message:
   en: 'Enter this code in the app within %{minutes} minutes.'
   es: 'Escribe este código en la app antes de %{minutes} minutos.'
   fr: 'Saisissez ce code dans l’application sous %{minutes} minutes.'
@@ -120,7 +120,7 @@ mail.payout_email.title:
   ja: '受取用メールアドレスの変更確認'
   zh-Hans: '确认新的收款邮箱'
 
-mail.payout_email.instruction:
+mail.payout_email.message:
   en: 'Enter this code in the app within %{minutes} minutes to change where your money is sent.'
   es: 'Escribe este código en la app antes de %{minutes} minutos para cambiar adónde se envía tu dinero.'
   fr: 'Saisissez ce code dans l’application sous %{minutes} minutes pour modifier la destination de vos versements.'

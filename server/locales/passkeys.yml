@@ -59,3 +59,43 @@ errors.passkeys_unavailable:
   it: 'Le passkey non sono disponibili qui. Usa un codice via email.'
   ja: 'パスキーは利用できません。メールのコードをご利用ください。'
   zh-Hans: '此处无法使用通行密钥，请使用邮箱验证码。'
+
+mail.passkey_added.subject:
+  en: 'A passkey was added to your Vouchmint account'
+  es: 'Se ha añadido una llave de acceso a tu cuenta de Vouchmint'
+  fr: 'Une clé d’accès a été ajoutée à votre compte Vouchmint'
+  de: 'Deinem Vouchmint-Konto wurde ein Passkey hinzugefügt'
+  pt-BR: 'Uma chave de acesso foi adicionada à sua conta do Vouchmint'
+  it: 'È stata aggiunta una passkey al tuo account Vouchmint'
+  ja: 'Vouchmintのアカウントにパスキーが追加されました'
+  zh-Hans: '你的 Vouchmint 账户已添加通行密钥'
+
+mail.passkey_added.title:
+  en: 'New passkey'
+  es: 'Nueva llave de acceso'
+  fr: 'Nouvelle clé d’accès'
+  de: 'Neuer Passkey'
+  pt-BR: 'Nova chave de acesso'
+  it: 'Nuova passkey'
+  ja: '新しいパスキー'
+  zh-Hans: '新的通行密钥'
+
+mail.passkey_added.message:
+  en: 'The device that holds this passkey can now sign in to your account without an email code.'
+  es: 'El dispositivo que guarda esta llave de acceso ya puede entrar en tu cuenta sin un código por correo.'
+  fr: 'L’appareil qui détient cette clé d’accès peut désormais se connecter à votre compte sans code par e-mail.'
+  de: 'Das Gerät mit diesem Passkey kann sich jetzt ohne E-Mail-Code bei deinem Konto anmelden.'
+  pt-BR: 'O dispositivo que guarda essa chave de acesso agora pode entrar na sua conta sem um código por e-mail.'
+  it: 'Il dispositivo che conserva questa passkey ora può accedere al tuo account senza un codice via email.'
+  ja: 'このパスキーを保存した端末は、メールのコードなしでアカウントにログインできます。'
+  zh-Hans: '保存此通行密钥的设备现在无需邮箱验证码即可登录你的账户。'
+
+mail.passkey_added.warning:
+  en: 'If you didn’t add it, open Settings, remove the passkey and sign out on all devices.'
+  es: 'Si no la añadiste tú, abre Ajustes, elimina la llave de acceso y cierra sesión en todos los dispositivos.'
+  fr: 'Si vous ne l’avez pas ajoutée, ouvrez les réglages, supprimez la clé d’accès et déconnectez tous les appareils.'
+  de: 'Wenn du ihn nicht hinzugefügt hast, öffne die Einstellungen, entferne den Passkey und melde dich auf allen Geräten ab.'
+  pt-BR: 'Se não foi você, abra as Configurações, remova a chave de acesso e saia de todos os dispositivos.'
+  it: 'Se non l’hai aggiunta tu, apri le Impostazioni, rimuovi la passkey ed esci da tutti i dispositivi.'
+  ja: '心当たりがない場合は、設定からパスキーを削除し、すべての端末でログアウトしてください。'
+  zh-Hans: '如非本人操作，请打开设置，移除该通行密钥，并在所有设备上退出登录。'

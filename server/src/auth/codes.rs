@@ -5,18 +5,18 @@ use sea_orm::{ActiveValue::Set, ColumnTrait, ConnectionTrait, EntityTrait, Query
 use unicode_normalization::UnicodeNormalization;
 use uuid::Uuid;
 
-use super::{attempts, code_mail::create_code_mail, hashing::hash_code};
+use super::{attempts, hashing::hash_code};
 use crate::{
     database::build_statement,
     entities::{email_code, email_code_attempt::AttemptKind},
     error::{ApiError, ApiResult},
     http::ClientAddress,
     i18n::Language,
-    mail::send_mail,
+    mail::{Mail, MailContent, render_mail, send_mail},
     state::AppState,
 };
 
-pub(super) const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
+const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const CODE_LENGTH: usize = 6;
 
 /// A client can use the codes that it requested, and the two newest ones in case its address has
@@ -32,15 +32,6 @@ const CONSUME_CODE_SQL: &str = "
 pub enum CodePurpose {
     SignIn,
     PayoutEmail,
-}
-
-impl CodePurpose {
-    pub(super) fn name(self) -> &'static str {
-        match self {
-            Self::SignIn => "sign_in",
-            Self::PayoutEmail => "payout_email",
-        }
-    }
 }
 
 /// Whom a code is for. The keys are HMACs, so that the database holds no address.
@@ -74,6 +65,7 @@ pub async fn send_code(
     language: Language,
 ) -> ApiResult<()> {
     let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..1_000_000));
+    let mail = render_code_mail(&scope.email, purpose, &code, language)?;
     let (attempt_id, code_hash) = start_attempt(state, scope, AttemptKind::Request, &code).await?;
 
     let code_id = Uuid::now_v7();
@@ -88,11 +80,7 @@ pub async fn send_code(
         .exec_without_returning(&state.db)
         .await?;
 
-    let result = send_mail(
-        state,
-        create_code_mail(&scope.email, purpose, &code, language)?,
-    )
-    .await;
+    let result = send_mail(state, mail).await;
     if result.is_err() {
         // Retries during a mail outage must not use up the user's codes.
         email_code::Entity::delete_by_id(code_id)
@@ -101,6 +89,24 @@ pub async fn send_code(
         attempts::delete_attempt(state, attempt_id).await?;
     }
     result
+}
+
+fn render_code_mail(
+    email: &str,
+    purpose: CodePurpose,
+    code: &str,
+    language: Language,
+) -> ApiResult<Mail> {
+    let minutes = CODE_LIFETIME.num_minutes().to_string();
+    let content = MailContent {
+        key: match purpose {
+            CodePurpose::SignIn => "mail.sign_in",
+            CodePurpose::PayoutEmail => "mail.payout_email",
+        },
+        arguments: &[("code", code), ("minutes", minutes.as_str())],
+        code: Some(code),
+    };
+    render_mail(email, language, content)
 }
 
 /// Succeeds once for a valid code. Spaces and full-width digits in `input` are accepted.

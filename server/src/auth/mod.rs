@@ -1,7 +1,6 @@
 //! Sign-in by emailed code, sessions, and the extractors that authorize a request.
 
 mod attempts;
-mod code_mail;
 pub mod codes;
 pub mod dto;
 mod extractors;

@@ -1,9 +1,11 @@
 //! Outgoing mail.
 
+mod render;
 mod smtp;
 
 use async_trait::async_trait;
 
+pub use self::render::{MailContent, render_mail};
 pub use self::smtp::SmtpMailer;
 use crate::{
     error::{ApiError, ApiResult},

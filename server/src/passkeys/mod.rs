@@ -1,8 +1,11 @@
 //! Passkeys: registration, and sign-in without an email address.
 
+mod assertion;
 mod association;
 mod challenges;
 pub mod dto;
+mod registration;
+mod relying_party;
 pub mod routes;
 mod service;
 

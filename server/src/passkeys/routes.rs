@@ -3,17 +3,19 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
 use super::{
+    assertion,
     association::{get_android_association, get_apple_association},
     dto::{
         PasskeyAssertionRequest, PasskeyOptionsResponse, PasskeyRegistrationRequest,
         PasskeyResponse,
     },
-    service,
+    registration, service,
 };
 use crate::{
     auth::{CurrentUser, SignInClient, dto::SessionResponse, sessions},
     error::ApiResult,
     http::{Json, Path, Query},
+    i18n::Language,
     pagination::{Page, PageQuery},
     state::AppState,
 };
@@ -43,7 +45,7 @@ async fn start_passkey_registration(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<PasskeyOptionsResponse>> {
-    service::start_registration(&state, user.user_id)
+    registration::start_registration(&state, user.user_id)
         .await
         .map(Json)
 }
@@ -58,9 +60,11 @@ async fn start_passkey_registration(
 async fn finish_passkey_registration(
     State(state): State<AppState>,
     user: CurrentUser,
+    language: Language,
     Json(request): Json<PasskeyRegistrationRequest>,
 ) -> ApiResult<(StatusCode, Json<PasskeyResponse>)> {
-    let passkey = service::finish_registration(&state, user.user_id, request).await?;
+    let passkey =
+        registration::finish_registration(&state, user.user_id, language, request).await?;
     Ok((StatusCode::CREATED, Json(passkey.into())))
 }
 
@@ -75,7 +79,7 @@ async fn start_passkey_assertion(
     State(state): State<AppState>,
     _client: SignInClient,
 ) -> ApiResult<Json<PasskeyOptionsResponse>> {
-    service::start_assertion(&state).await.map(Json)
+    assertion::start_assertion(&state).await.map(Json)
 }
 
 /// Exchanges a signed challenge for a session.
@@ -91,7 +95,7 @@ async fn finish_passkey_assertion(
     _client: SignInClient,
     Json(request): Json<PasskeyAssertionRequest>,
 ) -> ApiResult<Json<SessionResponse>> {
-    let user = service::finish_assertion(&state, request).await?;
+    let user = assertion::finish_assertion(&state, request).await?;
     Ok(Json(sessions::create_session(&state, user).await?))
 }
 

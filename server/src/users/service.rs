@@ -160,7 +160,7 @@ pub async fn set_payout_email(
     save_changes(state, user_id, changes).await
 }
 
-async fn get_account_email(state: &AppState, user_id: Uuid) -> ApiResult<String> {
+pub async fn get_account_email(state: &AppState, user_id: Uuid) -> ApiResult<String> {
     get_user(&state.db, user_id)
         .await?
         .email

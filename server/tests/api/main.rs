@@ -12,6 +12,7 @@ mod ledger;
 mod links;
 mod logos;
 mod notifications;
+mod passkeys;
 mod payments;
 mod platform;
 mod postbacks;

@@ -1,5 +1,4 @@
 mod code_limits;
-mod passkeys;
 mod payout_email;
 mod profile;
 mod sessions;

@@ -1,15 +1,26 @@
-use std::{collections::HashMap, sync::Mutex};
+use std::collections::HashMap;
+use std::sync::Mutex;
+use std::sync::atomic::{AtomicBool, Ordering};
 
+use anyhow::ensure;
 use async_trait::async_trait;
 use vouchmint::mail::{Mail, Mailer};
 
 /// Prints each mail's subject, and keeps the last mail to each recipient.
 #[derive(Default)]
-pub struct FakeMailer(Mutex<HashMap<String, Mail>>);
+pub struct FakeMailer {
+    last_mails: Mutex<HashMap<String, Mail>>,
+    is_unreachable: AtomicBool,
+}
 
 impl FakeMailer {
+    /// While set, every mail fails.
+    pub fn set_unreachable(&self, is_unreachable: bool) {
+        self.is_unreachable.store(is_unreachable, Ordering::Relaxed);
+    }
+
     pub fn get_last_mail(&self, email: &str) -> Option<Mail> {
-        self.0.lock().unwrap().get(email).cloned()
+        self.last_mails.lock().unwrap().get(email).cloned()
     }
 
     pub fn get_last_code(&self, email: &str) -> Option<String> {
@@ -21,8 +32,15 @@ impl FakeMailer {
 #[async_trait]
 impl Mailer for FakeMailer {
     async fn send_mail(&self, mail: Mail) -> anyhow::Result<()> {
+        ensure!(
+            !self.is_unreachable.load(Ordering::Relaxed),
+            "connection refused"
+        );
         println!("Mail to {}: {}", mail.to, mail.subject);
-        self.0.lock().unwrap().insert(mail.to.clone(), mail);
+        self.last_mails
+            .lock()
+            .unwrap()
+            .insert(mail.to.clone(), mail);
         Ok(())
     }
 }

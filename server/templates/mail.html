@@ -17,8 +17,10 @@
             <tr>
               <td style="padding: 28px 24px; border-radius: 26px; background: #ffffff">
                 <h1 style="margin: 0; font-size: 22px; line-height: 28px">{{ title }}</h1>
-                <p style="margin: 8px 0 20px; font-size: 15px; line-height: 22px; color: #424f68">{{ instruction }}</p>
-                <p style="margin: 0; padding: 20px 0; border-radius: 18px; background: #2d4263; color: #ffffff; font-size: 34px; font-weight: 700; letter-spacing: 8px; text-align: center">{{ code }}</p>
+                <p style="margin: 8px 0 0; font-size: 15px; line-height: 22px; color: #424f68">{{ message }}</p>
+                {% if let Some(code) = code %}
+                <p style="margin: 20px 0 0; padding: 20px 0; border-radius: 18px; background: #2d4263; color: #ffffff; font-size: 34px; font-weight: 700; letter-spacing: 8px; text-align: center">{{ code }}</p>
+                {% endif %}
                 <p style="margin: 20px 0 0; font-size: 13px; line-height: 18px; color: #424f68">{{ warning }}</p>
               </td>
             </tr>
