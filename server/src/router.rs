@@ -1,9 +1,9 @@
 //! Merges the routes of every feature.
 
-use axum::{Router, http::StatusCode};
+use axum::{Router, http::StatusCode, response::Response};
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::{error::ApiError, http::middleware::apply_layers, state::AppState};
+use crate::{error::ApiError, http::middleware::apply_layers, i18n::Language, state::AppState};
 
 pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -34,11 +34,16 @@ pub fn create_router(state: AppState, extra_routes: Router<AppState>) -> Router 
         .merge(crate::pages::fonts::router())
         .merge(extra_routes)
         .fallback(async || ApiError::not_found())
-        .method_not_allowed_fallback(async || {
-            ApiError::new(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed")
-        });
+        .method_not_allowed_fallback(refuse_method);
+    let link_router =
+        Router::from(crate::clicks::routes::router()).method_not_allowed_fallback(refuse_method);
     apply_layers(router, &state.config)
         // Merged after the layers, because each of them would lower the redirect rate.
-        .merge(crate::clicks::routes::router())
+        .merge(link_router)
         .with_state(state)
+}
+
+/// Renders its own body, because link routes have no middleware that would.
+async fn refuse_method(language: Language) -> Response {
+    ApiError::new(StatusCode::METHOD_NOT_ALLOWED, "method_not_allowed").render_response(language)
 }

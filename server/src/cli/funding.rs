@@ -1,7 +1,8 @@
 use std::io::Write;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use clap::Subcommand;
+use rust_decimal::Decimal;
 use sea_orm::ActiveEnum;
 use uuid::Uuid;
 
@@ -56,7 +57,8 @@ impl FundingCommand {
             }
             Self::Complete { id, amount } => {
                 let funding_id = resolve_funding_id(state, &id).await?;
-                let funding = complete_funding(state, funding_id, amount.parse("amount")?).await?;
+                let funding =
+                    complete_funding(state, funding_id, parse_typed_amount(&amount)?).await?;
                 let funding::Model {
                     brand_id, currency, ..
                 } = funding;
@@ -79,7 +81,7 @@ impl FundingCommand {
                 currency,
                 reference,
             } => {
-                let amount = amount.parse("amount")?;
+                let amount = parse_typed_amount(&amount)?;
                 let refund = refund_funds(
                     state,
                     NewRefund {
@@ -100,6 +102,16 @@ impl FundingCommand {
         }
         Ok(())
     }
+}
+
+/// Bank statements in many countries print one thousand as `1.000`, which would be recorded as 1.
+fn parse_typed_amount(input: &DecimalInput) -> anyhow::Result<Decimal> {
+    let amount = input.parse("amount")?;
+    ensure!(
+        amount.scale() <= 2,
+        "amount: expected at most 2 decimals and no thousands separator, got {amount}"
+    );
+    Ok(amount)
 }
 
 async fn resolve_funding_id(state: &AppState, id_or_reference: &str) -> anyhow::Result<Uuid> {

@@ -16,6 +16,8 @@ use crate::money::{Currency, DecimalInput};
 
 const MAX_REFERENCE_LENGTH: usize = 200;
 const MAX_QUOTED_LENGTH: usize = 60;
+/// The parameters that accept any text, and would otherwise take an object's or an array's source.
+const REFERENCE_NAMES: [&str; 2] = ["orderRef", "refundRef"];
 
 /// Values are trimmed text. An empty or `null` value is an absent parameter.
 pub struct Parameters(HashMap<String, String>);
@@ -47,7 +49,7 @@ impl<S: Send + Sync> FromRequest<S> for Parameters {
     }
 }
 
-/// Numbers and booleans keep their source text, so no value passes through a float.
+/// Values other than strings keep their source text, so no number passes through a float.
 fn parse_json_object(body: &[u8]) -> ApiResult<Vec<(String, String)>> {
     let build_error = |error| {
         ApiError::technical(
@@ -62,14 +64,11 @@ fn parse_json_object(body: &[u8]) -> ApiResult<Vec<(String, String)>> {
     let mut pairs = Vec::new();
     for (name, value) in object {
         let json = value.map_or("", RawValue::get);
-        if json.starts_with(['{', '[']) {
-            return Err(build_refusal(
-                "invalid_parameter",
-                format!(
-                    "{} must be a string or a number, got {}",
-                    quote_value(&name),
-                    quote_value(json)
-                ),
+        if json.starts_with(['{', '[']) && REFERENCE_NAMES.contains(&name.as_str()) {
+            return Err(build_invalid_error(
+                &name,
+                "must be a string or a number",
+                json,
             ));
         }
         let text = if json.starts_with('"') {

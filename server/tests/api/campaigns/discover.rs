@@ -115,6 +115,16 @@ async fn category_filters_the_list() {
 }
 
 #[tokio::test]
+async fn empty_parameters_filter_nothing() {
+    let app = TestApp::start().await;
+    CampaignBuilder::new().publish(&app).await;
+
+    let titles = list_titles(&app, "query=&category=&cursor=&limit=").await;
+
+    assert_eq!(titles, ["Test Campaign"]);
+}
+
+#[tokio::test]
 async fn brand_id_filters_the_list() {
     let app = TestApp::start().await;
     let campaign = CampaignBuilder::new()

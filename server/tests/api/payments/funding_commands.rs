@@ -129,6 +129,15 @@ async fn complete_refuses_an_unpayable_amount() {
 }
 
 #[tokio::test]
+async fn complete_refuses_a_point_that_can_be_a_thousands_separator() {
+    let (app, _, id) = start_with_open_funding().await;
+
+    let result = run_binary(&app, &format!("funding complete {id} --amount 1.000")).await;
+
+    result.assert_failure("no thousands separator, got 1.000");
+}
+
+#[tokio::test]
 async fn repeated_fail_is_refused() {
     let (app, _, id) = start_with_open_funding().await;
     let command = format!("funding fail {id}");

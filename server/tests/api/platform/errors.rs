@@ -86,10 +86,11 @@ async fn unknown_route_has_an_error_body() {
 async fn wrong_method_has_an_error_body() {
     let app = TestApp::start().await;
 
-    app.create_client()
-        .get(PATH)
-        .await
-        .assert_error(405, "method_not_allowed");
+    for path in [PATH, "/r/K7M2QX9A"] {
+        let response = app.create_client().delete(path).await;
+
+        response.assert_error(405, "method_not_allowed");
+    }
 }
 
 #[tokio::test]

@@ -138,6 +138,31 @@ async fn order_ref_with_nul_is_refused() {
 }
 
 #[tokio::test]
+async fn other_fields_of_the_order_are_ignored() {
+    let app = TestApp::start().await;
+    let referral = app.create_referral(CampaignBuilder::new()).await;
+    let order_fields = json!({ "items": [{ "sku": "MUG" }], "shipping": { "country": "US" } });
+
+    let response = referral.send_postback(order_fields).await;
+
+    response.assert_status(201);
+}
+
+#[tokio::test]
+async fn parameter_that_is_an_object_is_refused() {
+    let app = TestApp::start().await;
+    let referral = app.create_referral(CampaignBuilder::new()).await;
+
+    for name in ["orderRef", "saleAmount", "test"] {
+        let response = referral
+            .send_postback(json!({ name: { "value": 1 } }))
+            .await;
+
+        response.assert_error(422, "invalid_parameter");
+    }
+}
+
+#[tokio::test]
 async fn malformed_json_is_bad_request() {
     let app = TestApp::start().await;
     let referral = app.create_referral(CampaignBuilder::new()).await;
