@@ -6,6 +6,7 @@ use test_support::{
     ApiClient, CampaignBuilder, TestApp, TestBrandOwner, TestResponse,
     fakes::{FakeClock, FakeReceiptVerifier},
 };
+use uuid::Uuid;
 use vouchmint::billing::verifier::UnavailableReceiptVerifier;
 
 const RECEIPT: &str = "sandbox:monthly:first";
@@ -24,6 +25,15 @@ async fn start_with_subscriber() -> (TestApp, TestBrandOwner) {
     let owner = app.create_brand_owner_without_plan().await;
     submit_receipt(&owner, RECEIPT).await.assert_status(200);
     (app, owner)
+}
+
+/// Returns the owner of a brand whose plan has expired, and the id of its pending conversion.
+async fn start_with_expired_brand() -> (TestApp, TestBrandOwner, Uuid) {
+    let (app, owner) = start_with_subscriber().await;
+    let builder = CampaignBuilder::new().with_owner(&owner).with_hold_days(60);
+    let conversion_id = app.create_referral(builder).await.record_sale().await;
+    run_jobs_after(&app, TimeDelta::days(37)).await;
+    (app, owner, conversion_id)
 }
 
 async fn submit_as_new_brand(app: &TestApp, receipt: &str) -> TestResponse {
@@ -199,6 +209,37 @@ async fn expiry_pauses_active_campaigns_and_keeps_drafts() {
         .get("/me/campaigns")
         .await
         .assert_json(json!({ "items": expected_items }));
+}
+
+#[tokio::test]
+async fn expired_brand_can_approve_a_conversion() {
+    let (_app, owner, conversion_id) = start_with_expired_brand().await;
+
+    owner
+        .approve_conversion(conversion_id)
+        .await
+        .assert_status(200);
+}
+
+#[tokio::test]
+async fn expired_brand_can_reject_a_conversion() {
+    let (_app, owner, conversion_id) = start_with_expired_brand().await;
+
+    owner
+        .reject_conversion(conversion_id, "Returned")
+        .await
+        .assert_status(200);
+}
+
+#[tokio::test]
+async fn expired_brand_can_add_funds() {
+    let (app, owner, _) = start_with_expired_brand().await;
+
+    app.fund_brand(&owner, "10.00", "USD").await;
+
+    owner
+        .assert_brand_balance(json!({ "funded": "10.00" }))
+        .await;
 }
 
 #[tokio::test]

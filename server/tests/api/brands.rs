@@ -1,5 +1,5 @@
 use serde_json::{Value, json};
-use test_support::{TestApp, TestResponse};
+use test_support::{CampaignBuilder, TestApp, TestResponse};
 
 async fn create_brand(brand: Value) -> TestResponse {
     let app = TestApp::start().await;
@@ -79,6 +79,20 @@ async fn switching_to_promoter_keeps_the_brand_and_its_plan() {
         .get("/me/brand")
         .await
         .assert_json(json!({ "id": owner.brand_id, "planStatus": "active" }));
+}
+
+#[tokio::test]
+async fn campaign_keeps_converting_while_its_owner_is_only_a_promoter() {
+    let app = TestApp::start().await;
+    let referral = app.create_referral(CampaignBuilder::new()).await;
+    let owner = &referral.campaign.owner;
+
+    owner
+        .patch("/me", json!({ "roles": ["promoter"] }))
+        .await
+        .assert_status(200);
+
+    referral.send_postback(json!({})).await.assert_status(201);
 }
 
 #[tokio::test]

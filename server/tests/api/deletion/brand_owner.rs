@@ -42,17 +42,25 @@ async fn pending_conversions_are_approved_and_stay_withdrawable() {
 }
 
 #[tokio::test]
-async fn uncovered_commission_is_voided_and_its_promoter_is_told() {
+async fn uncovered_commission_is_voided() {
     let (app, referral) = start_with_funds("10.00").await;
-    let promoter = &referral.link.promoter;
     referral.record_approved_sale().await;
     referral.record_sale().await;
 
     delete_account(&app, &referral.campaign.owner).await;
 
-    promoter
-        .assert_earnings(json!({ "pending": "0.00", "awaitingFunds": "0.00", "available": "8.00" }))
-        .await;
+    let expected = json!({ "pending": "0.00", "awaitingFunds": "0.00", "available": "8.00" });
+    referral.link.promoter.assert_earnings(expected).await;
+}
+
+#[tokio::test]
+async fn promoter_is_notified_of_voided_commission() {
+    let (app, referral) = start_with_funds("1.00").await;
+    let promoter = &referral.link.promoter;
+    referral.record_sale().await;
+
+    delete_account(&app, &referral.campaign.owner).await;
+
     let notifications = promoter.list_notifications("conversion_voided").await;
     assert_json_includes(&notifications, &json!([{ "amount": "8.00" }]));
 }

@@ -42,3 +42,19 @@ async fn conversion_cannot_be_paid_twice() {
 
     assert_statement_is_refused(sql, "ledger_entries_paid_once").await;
 }
+
+#[tokio::test]
+async fn week_cannot_have_two_withdrawals_in_one_currency() {
+    let sql = "INSERT INTO withdrawals (id, promoter_id, amount, currency, status, week_start, requested_at)
+               SELECT gen_random_uuid(), promoter_id, amount, currency, status, week_start, now()
+               FROM withdrawals";
+    assert_statement_is_refused(sql, "withdrawals_once_per_week").await;
+}
+
+#[tokio::test]
+async fn funding_cannot_be_credited_twice() {
+    let sql = "INSERT INTO ledger_entries (brand_id, currency, source_account, target_account, amount, funding_id, created_at)
+               SELECT brand_id, currency, 'external', 'funded', received_amount, id, now()
+               FROM fundings";
+    assert_statement_is_refused(sql, "ledger_entries_funded_once").await;
+}

@@ -73,3 +73,13 @@ async fn changing_the_profile_currency_relabels_nothing() {
         .assert_earnings(json!({ "currency": "USD", "available": "25.00" }))
         .await;
 }
+
+#[tokio::test]
+async fn balances_exclude_other_users() {
+    let app = TestApp::start().await;
+    app.create_promoter_with_balance("25.00").await;
+
+    let response = app.create_promoter().await.get("/earnings").await;
+
+    response.assert_json(json!({ "balances": [] }));
+}

@@ -87,6 +87,22 @@ async fn payout_email_is_required() {
 }
 
 #[tokio::test]
+async fn payout_goes_to_the_address_at_the_time_of_the_request() {
+    let app = TestApp::start().await;
+    let (promoter, _) = app.create_requested_withdrawal().await;
+    let code = app.obtain_code(&promoter.email).await;
+    let change = json!({ "email": "other@example.com", "code": code });
+    promoter
+        .put("/me/payout-email", change)
+        .await
+        .assert_status(200);
+
+    app.send_payouts().await;
+
+    assert_eq!(app.payments.get_paid_payouts()[0].email, promoter.email);
+}
+
+#[tokio::test]
 async fn acceptance_9_second_withdrawal_in_a_week_is_blocked_with_its_reason() {
     let app = TestApp::start().await;
 
@@ -193,23 +209,32 @@ async fn withdrawal_and_payout_need_only_one_connection() {
 }
 
 #[tokio::test]
-async fn another_user_can_neither_see_nor_withdraw_the_money() {
+async fn history_excludes_other_users() {
     let app = TestApp::start().await;
-    create_promoter_who_withdrew(&app).await;
+    app.create_requested_withdrawal().await;
 
-    let other_promoter = app.create_promoter().await;
-    other_promoter.set_payout_email().await;
+    let response = app.create_promoter().await.get("/withdrawals").await;
 
-    other_promoter
-        .get("/earnings")
+    response.assert_json(json!({ "items": [] }));
+}
+
+#[tokio::test]
+async fn withdrawal_leaves_the_commission_of_another_promoter_of_the_brand() {
+    let app = TestApp::start().await;
+    let promoter = app.create_promoter().await;
+    let campaign = app
+        .earn_commission(&promoter, "25.00", "USD")
         .await
-        .assert_json(json!({ "balances": [] }));
-    other_promoter
-        .get("/withdrawals")
-        .await
-        .assert_json(json!({ "items": [] }));
-    other_promoter
-        .post_empty("/withdrawals")
-        .await
-        .assert_error(409, "below_minimum");
+        .campaign;
+    let other_link = app.create_link(&campaign).await;
+    app.fund_brand(&campaign.owner, "25.00", "USD").await;
+    app.create_approved_conversion(&campaign, &other_link).await;
+    promoter.set_payout_email().await;
+
+    promoter.create_withdrawal().await;
+
+    other_link
+        .promoter
+        .assert_earnings(json!({ "available": "25.00" }))
+        .await;
 }

@@ -21,6 +21,15 @@ async fn start_with_sale() -> (TestApp, TestReferral) {
     (app, referral)
 }
 
+async fn start_with_sales_in_two_campaigns() -> (TestApp, TestReferral) {
+    let (app, referral) = start_with_sale().await;
+    let builder = CampaignBuilder::new()
+        .with_owner(&referral.campaign.owner)
+        .with_title("Second");
+    app.create_referral(builder).await.record_sale().await;
+    (app, referral)
+}
+
 async fn get_promoter_cell(display_name: &str) -> serde_json::Value {
     let (app, referral) = start_with_sale().await;
     referral
@@ -86,23 +95,24 @@ async fn brand_statement_has_no_email_address() {
 }
 
 #[tokio::test]
-async fn brand_statement_covers_every_campaign_or_the_requested_one() {
-    let (app, referral) = start_with_sale().await;
+async fn brand_statement_covers_every_campaign() {
+    let (app, referral) = start_with_sales_in_two_campaigns().await;
+
+    let rows = download_rows(&app, &referral.campaign.owner, "brand_conversions").await;
+
+    let expected = json!([{ "Campaign": "Second" }, { "Campaign": "Test Campaign" }]);
+    assert_json_includes(&rows, &expected);
+}
+
+#[tokio::test]
+async fn campaign_id_limits_the_brand_statement() {
+    let (_app, referral) = start_with_sales_in_two_campaigns().await;
     let owner = &referral.campaign.owner;
-    let builder = CampaignBuilder::new()
-        .with_owner(owner)
-        .with_title("Second");
-    app.create_referral(builder).await.record_sale().await;
-
-    let all_rows = download_rows(&app, owner, "brand_conversions").await;
     let request = json!({ "kind": "brand_conversions", "campaignId": referral.campaign.id });
-    let campaign_rows = parse_rows(&owner.get(&create_url(owner, request).await).await.text());
 
-    assert_json_includes(
-        &all_rows,
-        &json!([{ "Campaign": "Second" }, { "Campaign": "Test Campaign" }]),
-    );
-    assert_json_includes(&campaign_rows, &json!([{ "Campaign": "Test Campaign" }]));
+    let csv = owner.get(&create_url(owner, request).await).await.text();
+
+    assert_json_includes(&parse_rows(&csv), &json!([{ "Campaign": "Test Campaign" }]));
 }
 
 #[tokio::test]
