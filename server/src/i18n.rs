@@ -68,6 +68,10 @@ impl Language {
         }
     }
 
+    pub fn uses_decimal_comma(self) -> bool {
+        !matches!(self, Self::English | Self::Japanese | Self::Chinese)
+    }
+
     pub fn translate(self, key: &str) -> String {
         rust_i18n::t!(key, locale = self.tag()).into_owned()
     }

@@ -5,8 +5,8 @@ use std::collections::HashSet;
 use chrono::{DateTime, Utc};
 use sea_orm::sea_query::LockType;
 use sea_orm::{
-    ColumnTrait, DatabaseTransaction, EntityTrait, QueryFilter, QueryOrder, QuerySelect,
-    TransactionTrait,
+    AccessMode, ColumnTrait, DatabaseConnection, DatabaseTransaction, EntityTrait, IsolationLevel,
+    QueryFilter, QueryOrder, QuerySelect, TransactionTrait,
 };
 use uuid::Uuid;
 
@@ -80,4 +80,12 @@ impl AppTransaction {
         }
         Ok(())
     }
+}
+
+/// Begins a read-only transaction whose queries all see the same committed data.
+pub async fn begin_snapshot(db: &DatabaseConnection) -> ApiResult<DatabaseTransaction> {
+    let isolation_level = Some(IsolationLevel::RepeatableRead);
+    Ok(db
+        .begin_with_config(isolation_level, Some(AccessMode::ReadOnly))
+        .await?)
 }

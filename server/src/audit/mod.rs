@@ -6,10 +6,11 @@
 use std::fmt;
 
 use rust_decimal::Decimal;
-use sea_orm::{AccessMode, DatabaseConnection, FromQueryResult, IsolationLevel, TransactionTrait};
+use sea_orm::{DatabaseConnection, FromQueryResult};
 
 use crate::database::build_statement;
 use crate::error::ApiResult;
+use crate::transaction::begin_snapshot;
 
 macro_rules! include_check {
     ($name:literal) => {
@@ -73,12 +74,7 @@ impl fmt::Display for Mismatch {
 
 /// Reads one snapshot, so it can run beside a live server.
 pub async fn find_mismatches(db: &DatabaseConnection) -> ApiResult<Vec<Mismatch>> {
-    let snapshot = db
-        .begin_with_config(
-            Some(IsolationLevel::RepeatableRead),
-            Some(AccessMode::ReadOnly),
-        )
-        .await?;
+    let snapshot = begin_snapshot(db).await?;
     let mut mismatches = Vec::new();
     for &(check_name, sql) in CHECKS {
         mismatches.extend(

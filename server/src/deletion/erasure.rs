@@ -1,12 +1,16 @@
 //! Removes a person's name and email addresses from the records that outlive their account.
 
-use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect};
+use chrono::{DateTime, Utc};
+use sea_orm::ActiveValue::Set;
+use sea_orm::{
+    ActiveModelTrait, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QuerySelect,
+};
+use uuid::Uuid;
 
 use crate::database::build_statement;
-use crate::entities::{user, withdrawal};
+use crate::entities::{passkey, passkey_challenge, session, user, withdrawal};
 use crate::error::ApiResult;
 use crate::transaction::AppTransaction;
-use crate::users::service::erase_user;
 
 pub async fn erase_personal_data(
     transaction: &AppTransaction,
@@ -26,6 +30,38 @@ pub async fn erase_personal_data(
         .execute_raw(build_statement(include_str!("erase_records.sql"), values))
         .await?;
     erase_user(transaction.db(), user.id, transaction.now()).await
+}
+
+/// Erases the profile, and deletes the sessions and passkeys.
+async fn erase_user(db: &impl ConnectionTrait, user_id: Uuid, now: DateTime<Utc>) -> ApiResult<()> {
+    let anonymous_user = user::ActiveModel {
+        id: Set(user_id),
+        email: Set(None),
+        display_name: Set(None),
+        country: Set(None),
+        currency: Set(None),
+        roles: Set(Vec::new()),
+        language: Set(None),
+        payout_email: Set(None),
+        push_token: Set(None),
+        muted_alerts: Set(Vec::new()),
+        deleted_at: Set(Some(now)),
+        ..Default::default()
+    };
+    anonymous_user.update(db).await?;
+    session::Entity::delete_many()
+        .filter(session::Column::UserId.eq(user_id))
+        .exec(db)
+        .await?;
+    passkey::Entity::delete_many()
+        .filter(passkey::Column::UserId.eq(user_id))
+        .exec(db)
+        .await?;
+    passkey_challenge::Entity::delete_many()
+        .filter(passkey_challenge::Column::UserId.eq(user_id))
+        .exec(db)
+        .await?;
+    Ok(())
 }
 
 /// Returns the account's address, and every payout address that it has used.

@@ -1,5 +1,4 @@
 use rust_decimal::Decimal;
-use sea_orm::{AccessMode, IsolationLevel, TransactionTrait};
 
 use super::coverage::predict_coverage;
 use super::dto::DeletionPreviewResponse;
@@ -8,6 +7,7 @@ use crate::error::ApiResult;
 use crate::fundings::service::list_brand_balances;
 use crate::money::{Currency, MoneyResponse};
 use crate::state::AppState;
+use crate::transaction::begin_snapshot;
 use crate::withdrawals::list_promoter_balances;
 use crate::withdrawals::service::has_withdrawal_in_progress;
 
@@ -15,13 +15,7 @@ pub async fn get_deletion_preview(
     state: &AppState,
     user: CurrentUser,
 ) -> ApiResult<DeletionPreviewResponse> {
-    let snapshot = state
-        .db
-        .begin_with_config(
-            Some(IsolationLevel::RepeatableRead),
-            Some(AccessMode::ReadOnly),
-        )
-        .await?;
+    let snapshot = begin_snapshot(&state.db).await?;
     let mut preview = DeletionPreviewResponse {
         has_withdrawal_in_progress: has_withdrawal_in_progress(&snapshot, user.user_id).await?,
         ..Default::default()

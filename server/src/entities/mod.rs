@@ -1,4 +1,4 @@
-//! SeaORM entities, one module a table.
+//! SeaORM entities, one module a table. A table that only SQL statements use has none.
 
 pub mod billing_receipt;
 pub mod brand;
@@ -7,7 +7,6 @@ pub mod campaign;
 pub mod campaign_budget_month;
 pub mod campaign_click_total;
 pub mod campaign_commission_total;
-pub mod campaign_daily_click;
 pub mod campaign_daily_conversion;
 pub mod campaign_payment_record;
 pub mod campaign_term;
@@ -23,7 +22,6 @@ pub mod ledger_entry;
 pub mod link;
 pub mod link_click_total;
 pub mod link_commission_total;
-pub mod link_daily_click;
 pub mod link_daily_conversion;
 pub mod notification;
 pub mod passkey;

@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 use super::{Currency, validate_positive_amount};
 use crate::error::{ApiError, ApiResult};
 
-pub const MAX_INTEGER_DIGITS: u32 = 12;
+const MAX_INTEGER_DIGITS: u32 = 12;
 
 /// A decimal string. A JSON number is also accepted, and is read exactly.
 #[derive(Clone, Debug, PartialEq, Eq, ToSchema)]
@@ -33,11 +33,6 @@ impl DecimalError {
 }
 
 impl DecimalInput {
-    /// The text as it was sent.
-    pub fn as_str(&self) -> &str {
-        &self.0
-    }
-
     pub fn to_decimal(&self) -> Result<Decimal, DecimalError> {
         // NFKC turns full-width digits into ASCII.
         let text: String = self.0.trim().nfkc().collect();

@@ -6,4 +6,4 @@ mod decimal_input;
 
 pub use amount::{Amount, MoneyResponse, validate_positive_amount};
 pub use currency::{Currency, UnsupportedCurrencyError};
-pub use decimal_input::{DecimalError, DecimalInput, MAX_INTEGER_DIGITS};
+pub use decimal_input::{DecimalError, DecimalInput};

@@ -27,11 +27,11 @@ pub fn router() -> OpenApiRouter<AppState> {
 )]
 async fn list_notifications(
     State(state): State<AppState>,
-    caller: CurrentUser,
+    user: CurrentUser,
     Query(page_query): Query<PageQuery>,
 ) -> ApiResult<Json<Page<NotificationResponse>>> {
     Ok(Json(
-        service::list_notifications(&state, caller.user_id, &page_query).await?,
+        service::list_notifications(&state, user.user_id, &page_query).await?,
     ))
 }
 
@@ -43,9 +43,9 @@ async fn list_notifications(
 )]
 async fn get_unread_count(
     State(state): State<AppState>,
-    caller: CurrentUser,
+    user: CurrentUser,
 ) -> ApiResult<Json<UnreadCountResponse>> {
-    let unread_count = service::count_unread(&state, caller.user_id).await?;
+    let unread_count = service::count_unread(&state, user.user_id).await?;
     Ok(Json(UnreadCountResponse { unread_count }))
 }
 
@@ -58,9 +58,9 @@ async fn get_unread_count(
 )]
 async fn mark_notifications_read(
     State(state): State<AppState>,
-    caller: CurrentUser,
+    user: CurrentUser,
     Json(request): Json<MarkReadRequest>,
 ) -> ApiResult<StatusCode> {
-    service::mark_read(&state, caller.user_id, request.ids).await?;
+    service::mark_read(&state, user.user_id, request.ids).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -20,11 +20,9 @@ pub fn format_money(value: Decimal, currency: Currency, language: Language) -> S
 
 fn get_separators(language: Language) -> (&'static str, &'static str) {
     match language {
-        Language::English | Language::Japanese | Language::Chinese => (",", "."),
-        Language::Spanish | Language::German | Language::Portuguese | Language::Italian => {
-            (".", ",")
-        }
         Language::French => ("\u{202f}", ","),
+        _ if language.uses_decimal_comma() => (".", ","),
+        _ => (",", "."),
     }
 }
 

@@ -33,7 +33,7 @@ impl Cell {
             Self::Label(key) => language.translate(&format!("statements.{key}")),
             Self::Money(amount, currency) => {
                 let amount = Amount::new(amount, currency).to_string();
-                if uses_decimal_comma(language) {
+                if language.uses_decimal_comma() {
                     amount.replace('.', ",")
                 } else {
                     amount
@@ -49,7 +49,7 @@ pub fn encode_records(
     language: Language,
 ) -> ApiResult<Vec<u8>> {
     // Where the comma is the decimal separator, Excel splits columns only at semicolons.
-    let delimiter = if uses_decimal_comma(language) {
+    let delimiter = if language.uses_decimal_comma() {
         b';'
     } else {
         b','
@@ -75,13 +75,6 @@ fn is_lossy_number(text: &str) -> bool {
     text.parse::<f64>().is_ok_and(|number| {
         number.is_finite() && (text.len() > EXCEL_SIGNIFICANT_DIGITS || number.to_string() != text)
     })
-}
-
-fn uses_decimal_comma(language: Language) -> bool {
-    !matches!(
-        language,
-        Language::English | Language::Japanese | Language::Chinese
-    )
 }
 
 #[cfg(test)]

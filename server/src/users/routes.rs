@@ -3,7 +3,7 @@ use utoipa_axum::{router::OpenApiRouter, routes};
 
 use super::{
     dto::{SetPayoutEmailRequest, UpdateUserRequest, UserResponse},
-    service,
+    payout_email, profile, service,
 };
 use crate::{
     auth::CurrentUser,
@@ -43,7 +43,7 @@ async fn update_profile(
     user: CurrentUser,
     Json(request): Json<UpdateUserRequest>,
 ) -> ApiResult<Json<UserResponse>> {
-    let user = service::update_profile(&state, user.user_id, request).await?;
+    let user = profile::update_profile(&state, user.user_id, request).await?;
     Ok(Json(user.into()))
 }
 
@@ -55,7 +55,7 @@ async fn request_payout_email_code(
     client_address: ClientAddress,
     language: Language,
 ) -> ApiResult<StatusCode> {
-    service::send_payout_email_code(&state, user.user_id, client_address, language).await?;
+    payout_email::send_payout_email_code(&state, user.user_id, client_address, language).await?;
     Ok(StatusCode::NO_CONTENT)
 }
 
@@ -72,6 +72,7 @@ async fn set_payout_email(
     client_address: ClientAddress,
     Json(request): Json<SetPayoutEmailRequest>,
 ) -> ApiResult<Json<UserResponse>> {
-    let user = service::set_payout_email(&state, user.user_id, client_address, request).await?;
+    let user =
+        payout_email::set_payout_email(&state, user.user_id, client_address, request).await?;
     Ok(Json(user.into()))
 }

@@ -91,8 +91,6 @@ async fn promoter_is_notified_of_rejection() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
     let conversion_id = referral.record_sale().await;
     referral
-        .campaign
-        .owner
         .reject_conversion(conversion_id, "Returned")
         .await
         .assert_status(200);

@@ -64,11 +64,7 @@ async fn brand_approves_pending_conversion() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
     let conversion_id = referral.record_sale().await;
 
-    let response = referral
-        .campaign
-        .owner
-        .approve_conversion(conversion_id)
-        .await;
+    let response = referral.approve_conversion(conversion_id).await;
 
     response.assert_json(json!({ "status": "approved", "awaitingFunds": true }));
 }
@@ -79,11 +75,7 @@ async fn second_approval_is_conflict() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
     let conversion_id = referral.record_approved_sale().await;
 
-    let response = referral
-        .campaign
-        .owner
-        .approve_conversion(conversion_id)
-        .await;
+    let response = referral.approve_conversion(conversion_id).await;
 
     response.assert_error(409, "conversion_not_pending");
 }
@@ -95,8 +87,6 @@ async fn promoter_sees_rejection_reason() {
     let conversion_id = referral.record_sale().await;
 
     referral
-        .campaign
-        .owner
         .reject_conversion(conversion_id, " Returned ")
         .await
         .assert_status(200);
@@ -114,8 +104,6 @@ async fn rejection_requires_reason() {
     let conversion_id = referral.record_sale().await;
 
     referral
-        .campaign
-        .owner
         .reject_conversion(conversion_id, " ")
         .await
         .assert_field_error("reason");
@@ -127,11 +115,7 @@ async fn approved_conversion_cannot_be_rejected() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
     let conversion_id = referral.record_approved_sale().await;
 
-    let response = referral
-        .campaign
-        .owner
-        .reject_conversion(conversion_id, "Returned")
-        .await;
+    let response = referral.reject_conversion(conversion_id, "Returned").await;
 
     response.assert_error(409, "conversion_not_pending");
 }
@@ -147,10 +131,7 @@ async fn response_to_rejection_that_races_auto_approval_matches_result() {
         let conversion_id = referral.record_sale().await;
 
         let (response, ()) = tokio::join!(
-            referral
-                .campaign
-                .owner
-                .reject_conversion(conversion_id, "Returned"),
+            referral.reject_conversion(conversion_id, "Returned"),
             app.process_conversions()
         );
 

@@ -2,6 +2,11 @@ use serde_json::json;
 use test_support::{CampaignBuilder, TestApp, TestReferral, TestResponse, assert_json_includes};
 use vouchmint::conversions::service::void_conversion;
 
+async fn create_capped_referral(app: &TestApp, commission: &str, cap: &str) -> TestReferral {
+    let builder = CampaignBuilder::new().with_fixed(commission);
+    app.create_referral(builder.with_budget_cap(cap)).await
+}
+
 async fn get_campaign(referral: &TestReferral) -> TestResponse {
     referral
         .campaign
@@ -13,9 +18,7 @@ async fn get_campaign(referral: &TestReferral) -> TestResponse {
 #[tokio::test]
 async fn acceptance_12_reaching_budget_cap_pauses_campaign_and_notifies_brand() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("16"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "16").await;
 
     referral.record_approved_sale().await;
     referral.record_approved_sale().await;
@@ -34,9 +37,7 @@ async fn acceptance_12_reaching_budget_cap_pauses_campaign_and_notifies_brand() 
 #[tokio::test]
 async fn pending_commission_does_not_pause_campaign() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("5"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "5").await;
 
     referral.record_sale().await;
     app.process_conversions().await;
@@ -49,9 +50,7 @@ async fn pending_commission_does_not_pause_campaign() {
 #[tokio::test]
 async fn approval_that_crosses_cap_is_paid_in_full() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("5"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "5").await;
 
     referral.record_approved_sale().await;
 
@@ -64,9 +63,7 @@ async fn approval_that_crosses_cap_is_paid_in_full() {
 #[tokio::test]
 async fn approvals_past_cap_do_not_repeat_notification() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("5"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "5").await;
     let owner = &referral.campaign.owner;
     let pending_id = referral.record_sale().await;
     referral.record_approved_sale().await;
@@ -85,13 +82,7 @@ async fn approvals_past_cap_do_not_repeat_notification() {
 #[tokio::test]
 async fn no_warning_below_eighty_percent() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(
-            CampaignBuilder::new()
-                .with_fixed("7.99")
-                .with_budget_cap("10"),
-        )
-        .await;
+    let referral = create_capped_referral(&app, "7.99", "10").await;
 
     referral.record_approved_sale().await;
 
@@ -108,9 +99,7 @@ async fn no_warning_below_eighty_percent() {
 #[tokio::test]
 async fn warning_is_sent_when_approved_and_pending_reach_eighty_percent() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("4").with_budget_cap("10"))
-        .await;
+    let referral = create_capped_referral(&app, "4", "10").await;
 
     referral.record_approved_sale().await;
     app.create_conversion(&referral.campaign, &referral.link)
@@ -129,9 +118,7 @@ async fn warning_is_sent_when_approved_and_pending_reach_eighty_percent() {
 #[tokio::test]
 async fn warning_is_not_repeated() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("10"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "10").await;
 
     app.create_conversion(&referral.campaign, &referral.link)
         .await;
@@ -151,16 +138,12 @@ async fn warning_is_not_repeated() {
 #[tokio::test]
 async fn budget_counts_month_of_approval() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("16"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "16").await;
     referral.record_approved_sale().await;
     let pending_id = referral.record_sale().await;
 
     app.clock.run_from("2026-07-01T00:00:00Z".parse().unwrap());
     referral
-        .campaign
-        .owner
         .approve_conversion(pending_id)
         .await
         .assert_status(200);
@@ -173,13 +156,7 @@ async fn budget_counts_month_of_approval() {
 #[tokio::test]
 async fn paid_conversions_count_against_cap() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(
-            CampaignBuilder::new()
-                .with_fixed("10")
-                .with_budget_cap("20"),
-        )
-        .await;
+    let referral = create_capped_referral(&app, "10", "20").await;
     app.fund_brand(&referral.campaign.owner, "10", "USD").await;
     referral.record_approved_sale().await;
     referral.link.promoter.set_payout_email().await;
@@ -196,9 +173,7 @@ async fn paid_conversions_count_against_cap() {
 #[tokio::test]
 async fn voided_conversions_do_not_count_against_cap() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_fixed("8").with_budget_cap("16"))
-        .await;
+    let referral = create_capped_referral(&app, "8", "16").await;
     let conversion_id = referral.record_approved_sale().await;
     void_conversion(&app.state, conversion_id, "Mistake")
         .await

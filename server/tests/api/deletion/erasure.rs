@@ -64,8 +64,6 @@ async fn no_table_holds_a_promoters_name_or_addresses() {
     let conversion_id = referral.send_postback(postback.clone()).await.get_id();
     referral.send_postback(postback).await.assert_status(200);
     referral
-        .campaign
-        .owner
         .reject_conversion(conversion_id, &personal_text)
         .await
         .assert_status(200);
@@ -182,8 +180,6 @@ async fn records_of_other_users_are_untouched() {
     let other_link = app.join_campaign(&referral.campaign, &other_promoter).await;
     let conversion_id = app.create_conversion(&referral.campaign, &other_link).await;
     referral
-        .campaign
-        .owner
         .reject_conversion(conversion_id, &other_promoter.email)
         .await
         .assert_status(200);

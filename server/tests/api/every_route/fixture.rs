@@ -56,7 +56,7 @@ impl Fixture {
             "campaigns" | "postback" => self.referral.campaign.id,
             "conversions" => self.conversion_id,
             "links" => self.referral.link.id,
-            "r" | "offers" => return operation.build_path(&self.referral.link.code),
+            "r" => return operation.build_path(&self.referral.link.code),
             _ => Uuid::nil(),
         };
         operation.build_path(&id.to_string())

@@ -112,13 +112,7 @@ impl Marketplace {
                     conversion_id,
                     ..
                 } = index.get(sales);
-                check_response(
-                    referral
-                        .campaign
-                        .owner
-                        .approve_conversion(*conversion_id)
-                        .await,
-                )
+                check_response(referral.approve_conversion(*conversion_id).await)
             }
             Operation::Reject(index) => {
                 let sale = index.get(sales);

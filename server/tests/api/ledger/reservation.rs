@@ -35,8 +35,6 @@ async fn funding_covers_oldest_approval_first() {
     let approved_last_id = referral.record_sale().await;
     let approved_first_id = referral.record_approved_sale().await;
     referral
-        .campaign
-        .owner
         .approve_conversion(approved_last_id)
         .await
         .assert_status(200);

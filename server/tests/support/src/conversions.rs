@@ -106,11 +106,16 @@ impl TestReferral {
 
     pub async fn record_approved_sale(&self) -> Uuid {
         let conversion_id = self.record_sale().await;
-        self.campaign
-            .owner
-            .approve_conversion(conversion_id)
-            .await
-            .get_id()
+        self.approve_conversion(conversion_id).await.get_id()
+    }
+
+    pub async fn approve_conversion(&self, conversion_id: Uuid) -> TestResponse {
+        self.campaign.owner.approve_conversion(conversion_id).await
+    }
+
+    pub async fn reject_conversion(&self, conversion_id: Uuid, reason: &str) -> TestResponse {
+        let owner = &self.campaign.owner;
+        owner.reject_conversion(conversion_id, reason).await
     }
 
     /// Returns the campaign's conversions as its owner sees them, newest first.
