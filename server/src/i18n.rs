@@ -1,11 +1,12 @@
 //! The supported languages, and the text in `locales/`.
 
-use std::{cmp::Reverse, convert::Infallible};
+use std::cmp::Reverse;
+use std::convert::Infallible;
 
-use axum::{
-    extract::FromRequestParts,
-    http::{HeaderMap, HeaderValue, header::ACCEPT_LANGUAGE, request::Parts},
-};
+use axum::extract::FromRequestParts;
+use axum::http::header::ACCEPT_LANGUAGE;
+use axum::http::request::Parts;
+use axum::http::{HeaderMap, HeaderValue};
 use sea_orm::{DeriveActiveEnum, EnumIter, Iterable};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;

@@ -1,5 +1,7 @@
 use anyhow::Context;
-use tracing_subscriber::{filter::Targets, fmt, prelude::*};
+use tracing_subscriber::filter::Targets;
+use tracing_subscriber::fmt;
+use tracing_subscriber::prelude::*;
 
 const DEFAULT_FILTER: &str = "warn,vouchmint=info";
 

@@ -1,14 +1,11 @@
 //! The OpenAPI document, from which the app's API types are generated.
 
-use utoipa::{
-    Modify, OpenApi, ToSchema,
-    openapi::{
-        self, Content, Ref, ResponseBuilder,
-        security::{Http, HttpAuthScheme, SecurityScheme},
-    },
-};
+use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
+use utoipa::openapi::{self, Content, Ref, ResponseBuilder};
+use utoipa::{Modify, OpenApi, ToSchema};
 
-use crate::{error::ErrorResponse, router::merge_feature_routers};
+use crate::error::ErrorResponse;
+use crate::router::merge_feature_routers;
 
 // Every operation needs a session token, unless its handler declares `security(())`.
 #[derive(OpenApi)]

@@ -1,9 +1,14 @@
 //! Merges the routes of every feature.
 
-use axum::{Router, http::StatusCode, response::Response};
+use axum::Router;
+use axum::http::StatusCode;
+use axum::response::Response;
 use utoipa_axum::router::OpenApiRouter;
 
-use crate::{error::ApiError, http::middleware::apply_layers, i18n::Language, state::AppState};
+use crate::error::ApiError;
+use crate::http::middleware::apply_layers;
+use crate::i18n::Language;
+use crate::state::AppState;
 
 pub fn merge_feature_routers() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

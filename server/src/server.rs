@@ -1,16 +1,19 @@
 //! The life cycle of a server instance.
 
-use std::{net::SocketAddr, time::Duration};
+use std::net::SocketAddr;
+use std::time::Duration;
 
 use anyhow::Context;
-use axum::{Router, serve::ListenerExt};
-use tokio::{
-    net::TcpListener,
-    signal::unix::{SignalKind, signal},
-};
-use tokio_util::{sync::CancellationToken, task::AbortOnDropHandle};
+use axum::Router;
+use axum::serve::ListenerExt;
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+use tokio_util::sync::CancellationToken;
+use tokio_util::task::AbortOnDropHandle;
 
-use crate::{events, jobs, router::create_router, state::AppState};
+use crate::router::create_router;
+use crate::state::AppState;
+use crate::{events, jobs};
 
 /// How long requests and jobs get to finish. Without a limit, a client that has stopped reading
 /// would keep the process alive.

@@ -1,6 +1,7 @@
 //! What every handler, job and operator command works with.
 
-use std::{ops::Deref, sync::Arc};
+use std::ops::Deref;
+use std::sync::Arc;
 
 use anyhow::Context;
 use object_store::ObjectStore;
@@ -8,20 +9,18 @@ use sea_orm::DatabaseConnection;
 use tokio::sync::{RwLock, Semaphore};
 use tokio_util::sync::CancellationToken;
 
-use crate::{
-    billing::verifier::ReceiptVerifier,
-    blocking::BlockingQueue,
-    clicks::{ClickWriter, LinkCache},
-    clock::Clock,
-    config::Config,
-    database,
-    events::Events,
-    http::RateLimits,
-    mail::Mailer,
-    payments::PaymentsProvider,
-    storage::open_storage,
-    withdrawals::service::create_withdrawal_permits,
-};
+use crate::billing::verifier::ReceiptVerifier;
+use crate::blocking::BlockingQueue;
+use crate::clicks::{ClickWriter, LinkCache};
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database;
+use crate::events::Events;
+use crate::http::RateLimits;
+use crate::mail::Mailer;
+use crate::payments::PaymentsProvider;
+use crate::storage::open_storage;
+use crate::withdrawals::service::create_withdrawal_permits;
 
 const MAX_QUEUED_CODES: usize = 256;
 const MAX_QUEUED_IMAGES: usize = 16;

@@ -1,6 +1,7 @@
 //! The object store that holds uploaded files.
 
-use object_store::{ObjectStore, prefix::PrefixStore};
+use object_store::ObjectStore;
+use object_store::prefix::PrefixStore;
 use url::Url;
 
 /// For S3, the credentials, region and endpoint come from the standard `AWS_*` variables.

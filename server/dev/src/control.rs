@@ -1,25 +1,22 @@
 //! Routes through which the seed script and the end-to-end tests control the fakes.
 
-use std::{net::SocketAddr, sync::Arc};
+use std::net::SocketAddr;
+use std::sync::Arc;
 
-use axum::{
-    Extension, Router,
-    extract::{ConnectInfo, Request, State},
-    http::StatusCode,
-    middleware::map_request,
-    routing::{get, post, put},
-};
+use axum::extract::{ConnectInfo, Request, State};
+use axum::http::StatusCode;
+use axum::middleware::map_request;
+use axum::routing::{get, post, put};
+use axum::{Extension, Router};
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use serde_json::{Value, json};
 use test_support::fakes::{FakeClock, FakeMailer, FakePaymentsProvider, PayoutMode};
-use vouchmint::{
-    error::{ApiError, ApiResult},
-    http::{Json, Query},
-    jobs::run_all_jobs,
-    state::AppState,
-    validation::validate_email,
-};
+use vouchmint::error::{ApiError, ApiResult};
+use vouchmint::http::{Json, Query};
+use vouchmint::jobs::run_all_jobs;
+use vouchmint::state::AppState;
+use vouchmint::validation::validate_email;
 
 pub fn create_router(
     clock: Arc<FakeClock>,

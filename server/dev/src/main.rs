@@ -3,21 +3,18 @@
 mod checkout;
 mod control;
 
-use std::{path::Path, process::ExitCode, sync::Arc};
+use std::path::Path;
+use std::process::ExitCode;
+use std::sync::Arc;
 
 use anyhow::Context;
-use test_support::{
-    connect_to_server, create_database_if_absent,
-    fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier},
-    get_default_variable,
-};
+use test_support::fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier};
+use test_support::{connect_to_server, create_database_if_absent, get_default_variable};
 use url::Url;
-use vouchmint::{
-    config::Config,
-    logging::initialize_logging,
-    run_server,
-    state::{AppState, Dependencies},
-};
+use vouchmint::config::Config;
+use vouchmint::logging::initialize_logging;
+use vouchmint::run_server;
+use vouchmint::state::{AppState, Dependencies};
 
 // The server's templates, which the checkout page extends, refer to `crate::pages`.
 use vouchmint::pages;

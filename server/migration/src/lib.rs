@@ -1,9 +1,7 @@
 //! The database schema, as plain SQL files that are applied in order.
 
-use sea_orm_migration::{
-    DbErr, MigrationName, MigrationTrait, MigratorTrait, SchemaManager,
-    sea_orm::{ConnectionTrait, DatabaseConnection, TransactionTrait},
-};
+use sea_orm_migration::sea_orm::{ConnectionTrait, DatabaseConnection, TransactionTrait};
+use sea_orm_migration::{DbErr, MigrationName, MigrationTrait, MigratorTrait, SchemaManager};
 
 macro_rules! include_migration {
     ($name:literal) => {

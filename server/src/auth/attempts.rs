@@ -3,19 +3,17 @@
 //! The strict limits count one client, so that a stranger cannot lock out an address's owner.
 
 use chrono::{DateTime, TimeDelta, Utc};
+use sea_orm::ActiveValue::Set;
 use sea_orm::{
-    ActiveValue::Set, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder,
-    TransactionTrait,
+    ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter, QueryOrder, TransactionTrait,
 };
 use uuid::Uuid;
 
 use super::codes::CodeScope;
-use crate::{
-    database::build_statement,
-    entities::email_code_attempt::{ActiveModel, AttemptKind, Column, Entity, Model},
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::database::build_statement;
+use crate::entities::email_code_attempt::{ActiveModel, AttemptKind, Column, Entity, Model};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 const LONGEST_WINDOW: TimeDelta = TimeDelta::days(1);
 

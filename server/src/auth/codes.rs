@@ -1,20 +1,21 @@
 //! Six-digit codes that prove control of an email address.
 
 use chrono::TimeDelta;
-use sea_orm::{ActiveValue::Set, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
+use sea_orm::ActiveValue::Set;
+use sea_orm::{ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
 use unicode_normalization::UnicodeNormalization;
 use uuid::Uuid;
 
-use super::{attempts, hashing::hash_code};
-use crate::{
-    database::build_statement,
-    entities::{email_code, email_code_attempt::AttemptKind},
-    error::{ApiError, ApiResult},
-    http::ClientAddress,
-    i18n::Language,
-    mail::{Mail, MailContent, render_mail, send_mail},
-    state::AppState,
-};
+use super::attempts;
+use super::hashing::hash_code;
+use crate::database::build_statement;
+use crate::entities::email_code;
+use crate::entities::email_code_attempt::AttemptKind;
+use crate::error::{ApiError, ApiResult};
+use crate::http::ClientAddress;
+use crate::i18n::Language;
+use crate::mail::{Mail, MailContent, render_mail, send_mail};
+use crate::state::AppState;
 
 const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const CODE_LENGTH: usize = 6;

@@ -1,18 +1,16 @@
 //! Extractors that carry a permission. A handler that takes one cannot run without it.
 
-use axum::{
-    extract::FromRequestParts,
-    http::{HeaderMap, header::AUTHORIZATION, request::Parts},
-};
+use axum::extract::FromRequestParts;
+use axum::http::HeaderMap;
+use axum::http::header::AUTHORIZATION;
+use axum::http::request::Parts;
 use uuid::Uuid;
 
 use super::sessions::{self, AuthenticatedSession};
-use crate::{
-    entities::user::Role,
-    error::{ApiError, ApiResult},
-    http::ClientAddress,
-    state::AppState,
-};
+use crate::entities::user::Role;
+use crate::error::{ApiError, ApiResult};
+use crate::http::ClientAddress;
+use crate::state::AppState;
 
 /// Any signed-in user.
 #[derive(Clone, Copy, Debug)]

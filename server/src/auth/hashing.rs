@@ -3,10 +3,8 @@
 use argon2::{Algorithm, Argon2, Params, Version};
 use uuid::Uuid;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    secret_key::SecretKey,
-};
+use crate::error::{ApiError, ApiResult};
+use crate::secret_key::SecretKey;
 
 const SESSION_MEMORY_COST_KIB: u32 = 64;
 

@@ -1,16 +1,17 @@
-use axum::{extract::State, http::StatusCode};
-use utoipa_axum::{router::OpenApiRouter, routes};
+use axum::extract::State;
+use axum::http::StatusCode;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
-use super::{
-    CurrentUser, SignInClient,
-    codes::{self, CodePurpose, CodeScope},
-    dto::{RequestCodeRequest, SessionResponse, VerifyCodeRequest},
-    sessions,
-};
-use crate::{
-    error::ApiResult, http::Json, i18n::Language, state::AppState, users,
-    validation::validate_email,
-};
+use super::codes::{self, CodePurpose, CodeScope};
+use super::dto::{RequestCodeRequest, SessionResponse, VerifyCodeRequest};
+use super::{CurrentUser, SignInClient, sessions};
+use crate::error::ApiResult;
+use crate::http::Json;
+use crate::i18n::Language;
+use crate::state::AppState;
+use crate::users;
+use crate::validation::validate_email;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

@@ -1,26 +1,23 @@
 //! Session tokens, of the form `ID.SECRET`. Each request reads its session from the database, so
 //! a revocation applies on every instance at once.
 
-use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
+use base64::Engine;
+use base64::prelude::BASE64_URL_SAFE_NO_PAD;
 use chrono::{DateTime, TimeDelta, Utc};
-use sea_orm::{
-    ActiveValue::Set, ColumnTrait, EntityTrait, FromQueryResult, QueryFilter, TransactionTrait,
-    sea_query::Expr,
-};
+use sea_orm::ActiveValue::Set;
+use sea_orm::sea_query::Expr;
+use sea_orm::{ColumnTrait, EntityTrait, FromQueryResult, QueryFilter, TransactionTrait};
 use subtle::ConstantTimeEq;
 use uuid::Uuid;
 
-use super::{dto::SessionResponse, hashing::hash_session_secret};
-use crate::{
-    database::build_statement,
-    entities::{
-        session,
-        user::{self, Role},
-    },
-    error::{ApiError, ApiResult},
-    events::Topic,
-    state::AppState,
-};
+use super::dto::SessionResponse;
+use super::hashing::hash_session_secret;
+use crate::database::build_statement;
+use crate::entities::session;
+use crate::entities::user::{self, Role};
+use crate::error::{ApiError, ApiResult};
+use crate::events::Topic;
+use crate::state::AppState;
 
 const SESSION_LIFETIME: TimeDelta = TimeDelta::days(90);
 /// `last_used_at` is written at most this often, so that reads do not become writes.

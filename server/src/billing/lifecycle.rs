@@ -1,26 +1,20 @@
 //! A plan that passes its renewal time gets 7 days of grace, and then expires.
 
 use chrono::{DateTime, TimeDelta, Utc};
-use sea_orm::{
-    ActiveValue::Set,
-    ColumnTrait, EntityTrait, ExprTrait, IntoActiveModel, QueryFilter, QuerySelect,
-    sea_query::{LockBehavior, LockType},
-};
+use sea_orm::ActiveValue::Set;
+use sea_orm::sea_query::{LockBehavior, LockType};
+use sea_orm::{ColumnTrait, EntityTrait, ExprTrait, IntoActiveModel, QueryFilter, QuerySelect};
 
-use crate::{
-    brands::service::save_brand,
-    campaigns::status::set_paused,
-    entities::{
-        brand::{self, PlanStatus},
-        campaign::{self, CampaignStatus, PauseReason},
-        notification::NotificationKind,
-    },
-    error::ApiResult,
-    events::Topic,
-    notifications::NewNotification,
-    state::AppState,
-    transaction::AppTransaction,
-};
+use crate::brands::service::save_brand;
+use crate::campaigns::status::set_paused;
+use crate::entities::brand::{self, PlanStatus};
+use crate::entities::campaign::{self, CampaignStatus, PauseReason};
+use crate::entities::notification::NotificationKind;
+use crate::error::ApiResult;
+use crate::events::Topic;
+use crate::notifications::NewNotification;
+use crate::state::AppState;
+use crate::transaction::AppTransaction;
 
 const GRACE_PERIOD: TimeDelta = TimeDelta::days(7);
 

@@ -1,14 +1,14 @@
 use axum::extract::State;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
-use super::{dto::SubmitReceiptRequest, service};
-use crate::{
-    auth::CurrentUser,
-    brands::dto::BrandResponse,
-    error::{ApiError, ApiResult},
-    http::Json,
-    state::AppState,
-};
+use super::dto::SubmitReceiptRequest;
+use super::service;
+use crate::auth::CurrentUser;
+use crate::brands::dto::BrandResponse;
+use crate::error::{ApiError, ApiResult};
+use crate::http::Json;
+use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new().routes(routes!(submit_receipt))

@@ -1,19 +1,16 @@
 use chrono::{DateTime, TimeDelta, Utc};
-use sea_orm::{ActiveModelTrait, ActiveValue::Set, EntityTrait};
+use sea_orm::ActiveValue::Set;
+use sea_orm::{ActiveModelTrait, EntityTrait};
 use uuid::Uuid;
 
 use super::verifier::ReceiptError;
-use crate::{
-    brands::service::{lock_existing_brand, save_brand},
-    database::is_unique_violation,
-    entities::{
-        billing_receipt,
-        brand::{self, PlanStatus},
-    },
-    error::{ApiError, ApiResult},
-    state::AppState,
-    transaction::AppTransaction,
-};
+use crate::brands::service::{lock_existing_brand, save_brand};
+use crate::database::is_unique_violation;
+use crate::entities::billing_receipt;
+use crate::entities::brand::{self, PlanStatus};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
+use crate::transaction::AppTransaction;
 
 pub async fn submit_receipt(
     state: &AppState,

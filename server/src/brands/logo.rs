@@ -2,15 +2,14 @@
 
 use axum::body::Bytes;
 use image::ImageFormat;
-use object_store::{ObjectStoreExt, path::Path};
+use object_store::ObjectStoreExt;
+use object_store::path::Path;
 use uuid::Uuid;
 
 use super::logo_image::convert_logo;
-use crate::{
-    config::Config,
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::config::Config;
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 pub struct LogoFile {
     pub content_type: &'static str,

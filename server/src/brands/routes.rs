@@ -1,29 +1,20 @@
-use axum::{
-    extract::{DefaultBodyLimit, Multipart, State, multipart::MultipartRejection},
-    http::{StatusCode, header},
-    response::IntoResponse,
-};
-use utoipa_axum::{
-    router::{OpenApiRouter, UtoipaMethodRouterExt},
-    routes,
-};
+use axum::extract::multipart::MultipartRejection;
+use axum::extract::{DefaultBodyLimit, Multipart, State};
+use axum::http::{StatusCode, header};
+use axum::response::IntoResponse;
+use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
+use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::{
-    dto::{
-        BrandResponse, CreateBrandRequest, PublicBrandResponse, UpdateBrandRequest,
-        UploadLogoRequest,
-    },
-    logo,
-    logo_image::{MAX_UPLOAD_BODY_BYTES, read_upload},
-    service,
+use super::dto::{
+    BrandResponse, CreateBrandRequest, PublicBrandResponse, UpdateBrandRequest, UploadLogoRequest,
 };
-use crate::{
-    auth::CurrentUser,
-    error::{ApiError, ApiResult},
-    http::{Json, Path},
-    state::AppState,
-};
+use super::logo_image::{MAX_UPLOAD_BODY_BYTES, read_upload};
+use super::{logo, service};
+use crate::auth::CurrentUser;
+use crate::error::{ApiError, ApiResult};
+use crate::http::{Json, Path};
+use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

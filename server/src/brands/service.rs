@@ -1,25 +1,21 @@
 use std::ops::RangeInclusive;
 
-use sea_orm::{
-    ActiveModelTrait, ActiveValue::Set, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter,
-};
+use sea_orm::ActiveValue::Set;
+use sea_orm::{ActiveModelTrait, ColumnTrait, EntityTrait, IntoActiveModel, QueryFilter};
 use uuid::Uuid;
 
-use super::{
-    dto::{CreateBrandRequest, UpdateBrandRequest},
-    logo,
-};
-use crate::{
-    campaigns::search::refresh_search_text,
-    database::is_unique_violation,
-    entities::{brand, category::Category},
-    error::{ApiError, ApiResult},
-    events::Topic,
-    state::AppState,
-    transaction::AppTransaction,
-    users::service::lock_user_for_share,
-    validation::{validate_text, validate_web_url},
-};
+use super::dto::{CreateBrandRequest, UpdateBrandRequest};
+use super::logo;
+use crate::campaigns::search::refresh_search_text;
+use crate::database::is_unique_violation;
+use crate::entities::brand;
+use crate::entities::category::Category;
+use crate::error::{ApiError, ApiResult};
+use crate::events::Topic;
+use crate::state::AppState;
+use crate::transaction::AppTransaction;
+use crate::users::service::lock_user_for_share;
+use crate::validation::{validate_text, validate_web_url};
 
 const NAME_LENGTH: RangeInclusive<usize> = 1..=80;
 

@@ -6,23 +6,22 @@ mod funding;
 mod payout;
 mod plan;
 
-use std::{io::Write, process::ExitCode, sync::Arc};
+use std::io::Write;
+use std::process::ExitCode;
+use std::sync::Arc;
 
 use axum::Router;
 use clap::{Parser, Subcommand};
 
-use crate::{
-    billing::verifier::UnavailableReceiptVerifier,
-    clock::SystemClock,
-    config::Config,
-    events::flush_events,
-    logging::initialize_logging,
-    mail::SmtpMailer,
-    openapi,
-    payments::ManualPaymentsProvider,
-    run_server,
-    state::{AppState, Dependencies},
-};
+use crate::billing::verifier::UnavailableReceiptVerifier;
+use crate::clock::SystemClock;
+use crate::config::Config;
+use crate::events::flush_events;
+use crate::logging::initialize_logging;
+use crate::mail::SmtpMailer;
+use crate::payments::ManualPaymentsProvider;
+use crate::state::{AppState, Dependencies};
+use crate::{openapi, run_server};
 
 #[derive(Parser)]
 #[command(name = "vouchmint", version, about)]

@@ -5,12 +5,10 @@ use chrono::TimeDelta;
 use clap::{Subcommand, value_parser};
 use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
 
-use crate::{
-    billing::service::extend_plan,
-    entities::{brand, user},
-    state::AppState,
-    validation::validate_email,
-};
+use crate::billing::service::extend_plan;
+use crate::entities::{brand, user};
+use crate::state::AppState;
+use crate::validation::validate_email;
 
 #[derive(Subcommand)]
 pub enum PlanCommand {

@@ -1,20 +1,17 @@
 //! Carries events between instances through LISTEN and NOTIFY.
 
-use std::{convert::Infallible, time::Duration};
+use std::convert::Infallible;
+use std::time::Duration;
 
 use anyhow::bail;
 use sea_orm::ConnectionTrait;
-use sqlx::{
-    Executor,
-    postgres::{PgListener, PgPoolOptions},
-};
+use sqlx::Executor;
+use sqlx::postgres::{PgListener, PgPoolOptions};
 use tokio::time::{sleep, timeout};
 
 use super::hub::UserEvent;
-use crate::{
-    database::{ACQUIRE_TIMEOUT, build_statement},
-    state::AppState,
-};
+use crate::database::{ACQUIRE_TIMEOUT, build_statement};
+use crate::state::AppState;
 
 const CHANNEL: &str = "vouchmint_events";
 const FLUSH_INTERVAL: Duration = Duration::from_millis(100);

@@ -1,24 +1,20 @@
 use std::time::Duration;
 
-use axum::{
-    extract::State,
-    response::{IntoResponse, Sse, sse::Event},
-};
+use axum::extract::State;
+use axum::response::sse::Event;
+use axum::response::{IntoResponse, Sse};
 use futures::Stream;
 use serde::Serialize;
-use tokio::{
-    sync::broadcast,
-    time::{Instant, MissedTickBehavior, interval_at},
-};
+use tokio::sync::broadcast;
+use tokio::time::{Instant, MissedTickBehavior, interval_at};
 use utoipa::ToSchema;
-use utoipa_axum::{router::OpenApiRouter, routes};
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
 use super::Topic;
-use crate::{
-    auth::{CurrentUser, sessions},
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::auth::{CurrentUser, sessions};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 const KEEP_ALIVE_INTERVAL: Duration = Duration::from_secs(15);
 

@@ -1,15 +1,12 @@
 use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 
-use axum::{
-    extract::{ConnectInfo, FromRequestParts},
-    http::{HeaderMap, request::Parts},
-};
+use axum::extract::{ConnectInfo, FromRequestParts};
+use axum::http::HeaderMap;
+use axum::http::request::Parts;
 use ipnet::IpNet;
 
-use crate::{
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 /// The address that rate limits count by: an IPv4 address, or the /64 prefix of an IPv6 address,
 /// since one subscriber controls that whole prefix.

@@ -3,15 +3,14 @@
 
 use std::hash::Hash;
 
-use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter, clock::Clock};
+use governor::clock::Clock;
+use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter};
 use uuid::Uuid;
 
 use super::ClientAddress;
-use crate::{
-    config::Config,
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::config::Config;
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 pub struct RateLimits {
     sign_in_requests: DefaultKeyedRateLimiter<ClientAddress>,

@@ -8,7 +8,8 @@ use std::time::Duration;
 use futures::future::BoxFuture;
 use tokio::task::JoinSet;
 
-use crate::{error::ApiResult, state::AppState};
+use crate::error::ApiResult;
+use crate::state::AppState;
 
 #[derive(Clone, Copy)]
 struct Job {

@@ -1,7 +1,8 @@
 use std::convert::Infallible;
 
 use apalis::prelude::{Data, WorkerBuilder, WorkerBuilderExt, WorkerError};
-use futures::{FutureExt, StreamExt, future::BoxFuture};
+use futures::future::BoxFuture;
+use futures::{FutureExt, StreamExt};
 use tokio::time::{Instant, MissedTickBehavior};
 use tokio_stream::wrappers::IntervalStream;
 

@@ -7,10 +7,8 @@ use async_trait::async_trait;
 
 pub use self::render::{MailContent, render_mail};
 pub use self::smtp::SmtpMailer;
-use crate::{
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 #[derive(Clone)]
 pub struct Mail {

@@ -4,7 +4,8 @@ use rust_decimal::Decimal;
 use serde::{Serialize, Serializer};
 use utoipa::ToSchema;
 
-use super::{Currency, decimal_input::check_magnitude};
+use super::Currency;
+use super::decimal_input::check_magnitude;
 use crate::error::{ApiError, ApiResult};
 
 /// A decimal string in major units, with exactly the currency's decimals.

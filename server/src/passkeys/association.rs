@@ -3,7 +3,8 @@
 use axum::extract::State;
 use serde_json::{Value, json};
 
-use crate::{http::Json, state::AppState};
+use crate::http::Json;
+use crate::state::AppState;
 
 pub async fn get_apple_association(State(state): State<AppState>) -> Json<Value> {
     Json(json!({ "webcredentials": { "apps": state.config.ios_app_id.as_slice() } }))

@@ -1,15 +1,15 @@
 //! The state of a WebAuthn ceremony between its two requests, which any instance can receive.
 
 use chrono::TimeDelta;
-use sea_orm::{ActiveValue::Set, ColumnTrait, EntityTrait, QueryFilter};
-use serde::{Serialize, de::DeserializeOwned};
+use sea_orm::ActiveValue::Set;
+use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
+use serde::Serialize;
+use serde::de::DeserializeOwned;
 use uuid::Uuid;
 
-use crate::{
-    entities::passkey_challenge::{ActiveModel, Column, Entity},
-    error::{ApiError, ApiResult},
-    state::AppState,
-};
+use crate::entities::passkey_challenge::{ActiveModel, Column, Entity};
+use crate::error::{ApiError, ApiResult};
+use crate::state::AppState;
 
 const CHALLENGE_LIFETIME: TimeDelta = TimeDelta::minutes(5);
 

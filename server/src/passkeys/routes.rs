@@ -1,24 +1,22 @@
-use axum::{extract::State, http::StatusCode, routing::get};
-use utoipa_axum::{router::OpenApiRouter, routes};
+use axum::extract::State;
+use axum::http::StatusCode;
+use axum::routing::get;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 use uuid::Uuid;
 
-use super::{
-    assertion,
-    association::{get_android_association, get_apple_association},
-    dto::{
-        PasskeyAssertionRequest, PasskeyOptionsResponse, PasskeyRegistrationRequest,
-        PasskeyResponse,
-    },
-    registration, service,
+use super::association::{get_android_association, get_apple_association};
+use super::dto::{
+    PasskeyAssertionRequest, PasskeyOptionsResponse, PasskeyRegistrationRequest, PasskeyResponse,
 };
-use crate::{
-    auth::{CurrentUser, SignInClient, dto::SessionResponse, sessions},
-    error::ApiResult,
-    http::{Json, Path, Query},
-    i18n::Language,
-    pagination::{Page, PageQuery},
-    state::AppState,
-};
+use super::{assertion, registration, service};
+use crate::auth::dto::SessionResponse;
+use crate::auth::{CurrentUser, SignInClient, sessions};
+use crate::error::ApiResult;
+use crate::http::{Json, Path, Query};
+use crate::i18n::Language;
+use crate::pagination::{Page, PageQuery};
+use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

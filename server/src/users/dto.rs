@@ -5,12 +5,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    entities::user::{self, AlertCategory, Role},
-    http::deserialize_nullable,
-    i18n::Language,
-    money::Currency,
-};
+use crate::entities::user::{self, AlertCategory, Role};
+use crate::http::deserialize_nullable;
+use crate::i18n::Language;
+use crate::money::Currency;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

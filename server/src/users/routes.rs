@@ -1,17 +1,15 @@
-use axum::{extract::State, http::StatusCode};
-use utoipa_axum::{router::OpenApiRouter, routes};
+use axum::extract::State;
+use axum::http::StatusCode;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
 
-use super::{
-    dto::{SetPayoutEmailRequest, UpdateUserRequest, UserResponse},
-    payout_email, profile, service,
-};
-use crate::{
-    auth::CurrentUser,
-    error::ApiResult,
-    http::{ClientAddress, Json},
-    i18n::Language,
-    state::AppState,
-};
+use super::dto::{SetPayoutEmailRequest, UpdateUserRequest, UserResponse};
+use super::{payout_email, profile, service};
+use crate::auth::CurrentUser;
+use crate::error::ApiResult;
+use crate::http::{ClientAddress, Json};
+use crate::i18n::Language;
+use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()

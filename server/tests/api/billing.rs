@@ -2,10 +2,8 @@ use std::sync::Arc;
 
 use chrono::TimeDelta;
 use serde_json::json;
-use test_support::{
-    ApiClient, CampaignBuilder, TestApp, TestBrandOwner, TestResponse,
-    fakes::{FakeClock, FakeReceiptVerifier},
-};
+use test_support::fakes::{FakeClock, FakeReceiptVerifier};
+use test_support::{ApiClient, CampaignBuilder, TestApp, TestBrandOwner, TestResponse};
 use uuid::Uuid;
 use vouchmint::billing::verifier::UnavailableReceiptVerifier;
 

@@ -1,10 +1,9 @@
 use std::io::Cursor;
 
-use image::{GenericImageView, ImageEncoder, ImageFormat, RgbImage, codecs::jpeg::JpegEncoder};
-use reqwest::{
-    Method,
-    multipart::{Form, Part},
-};
+use image::codecs::jpeg::JpegEncoder;
+use image::{GenericImageView, ImageEncoder, ImageFormat, RgbImage};
+use reqwest::Method;
+use reqwest::multipart::{Form, Part};
 use test_support::{ApiClient, TestApp, TestResponse};
 
 /// A TIFF structure with one entry, orientation 6 (rotate 90° clockwise), and then a marker.

@@ -1,8 +1,6 @@
 use chrono::TimeDelta;
-use futures::{
-    FutureExt,
-    future::{join_all, select_all},
-};
+use futures::FutureExt;
+use futures::future::{join_all, select_all};
 use sea_orm::{EntityTrait, PaginatorTrait};
 use test_support::{ApiClient, TestApp};
 use vouchmint::entities::{email_code, email_code_attempt};

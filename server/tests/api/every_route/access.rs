@@ -1,6 +1,7 @@
 use test_support::TestApp;
 
-use super::{fixture::Fixture, operations::list_operations};
+use super::fixture::Fixture;
+use super::operations::list_operations;
 
 #[test]
 fn only_the_expected_routes_are_public() {

@@ -1,14 +1,15 @@
-use base64::{Engine, prelude::BASE64_URL_SAFE_NO_PAD};
-use rand::{SeedableRng, rngs::StdRng, seq::IndexedRandom};
+use base64::Engine;
+use base64::prelude::BASE64_URL_SAFE_NO_PAD;
+use rand::SeedableRng;
+use rand::rngs::StdRng;
+use rand::seq::IndexedRandom;
 use serde_json::{Value, json};
 use test_support::{TestApp, TestResponse};
 use url::form_urlencoded::byte_serialize;
 use uuid::Uuid;
 
-use super::{
-    fixture::Fixture,
-    operations::{Operation, list_operations},
-};
+use super::fixture::Fixture;
+use super::operations::{Operation, list_operations};
 
 const SEED: u64 = 7;
 const COMBINATIONS_PER_ROUTE: usize = 15;

@@ -1,19 +1,17 @@
 //! Tests of the production binary as a separate process.
 
-use std::{
-    net::SocketAddr,
-    sync::{Arc, Mutex},
-};
+use std::net::SocketAddr;
+use std::sync::{Arc, Mutex};
 
-use axum::{Router, http::Uri, routing::put};
+use axum::Router;
+use axum::http::Uri;
+use axum::routing::put;
 use image::ImageFormat;
 use test_support::{
     SmtpListener, TestApp, TestDatabase, TestResponse, bind_listener, get_default_variable,
 };
-use tokio::{
-    io::{AsyncBufReadExt, AsyncReadExt, AsyncWriteExt, BufReader},
-    net::TcpStream,
-};
+use tokio::io::{AsyncBufReadExt, AsyncReadExt, AsyncWriteExt, BufReader};
+use tokio::net::TcpStream;
 
 use super::process::{ServerProcess, create_command, create_configured_command};
 use crate::logos::{encode_image, upload_logo};

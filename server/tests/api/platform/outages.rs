@@ -1,8 +1,11 @@
-use std::{net::SocketAddr, sync::Arc, time::Duration};
+use std::net::SocketAddr;
+use std::sync::Arc;
+use std::time::Duration;
 
 use chrono::TimeDelta;
 use test_support::{TestApp, bind_listener, wait_until};
-use vouchmint::{events::Topic, mail::SmtpMailer};
+use vouchmint::events::Topic;
+use vouchmint::mail::SmtpMailer;
 
 const EMAIL: &str = "user@example.com";
 

@@ -1,14 +1,10 @@
-use std::{
-    net::SocketAddr,
-    process::{ExitStatus, Stdio},
-};
+use std::net::SocketAddr;
+use std::process::{ExitStatus, Stdio};
 
 use test_support::{ApiClient, get_default_variable};
-use tokio::{
-    io::{AsyncBufReadExt, AsyncReadExt, BufReader},
-    process::{Child, Command},
-    task::JoinHandle,
-};
+use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader};
+use tokio::process::{Child, Command};
+use tokio::task::JoinHandle;
 use url::Url;
 
 const REQUIRED_VARIABLES: [&str; 5] = [

@@ -2,7 +2,8 @@ use std::ops::Deref;
 
 use serde_json::json;
 use uuid::Uuid;
-use vouchmint::{auth::sessions::create_session, users::service::find_or_create_user};
+use vouchmint::auth::sessions::create_session;
+use vouchmint::users::service::find_or_create_user;
 
 use crate::{ApiClient, TestApp, TestResponse};
 

@@ -1,23 +1,19 @@
-use std::{net::SocketAddr, sync::Arc};
+use std::net::SocketAddr;
+use std::sync::Arc;
 
 use axum::Router;
 use clap::Parser;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use url::Url;
-use vouchmint::{
-    cli::OperatorCommand,
-    config::Config,
-    jobs,
-    server::serve_http,
-    state::{AppState, Dependencies},
-};
+use vouchmint::cli::OperatorCommand;
+use vouchmint::config::Config;
+use vouchmint::jobs;
+use vouchmint::server::serve_http;
+use vouchmint::state::{AppState, Dependencies};
 
-use crate::{
-    ApiClient, TestDatabase,
-    fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier},
-    get_default_variable,
-};
+use crate::fakes::{FakeClock, FakeMailer, FakePaymentsProvider, FakeReceiptVerifier};
+use crate::{ApiClient, TestDatabase, get_default_variable};
 
 /// A Wednesday at noon, so that no test crosses a day, week or month by accident.
 const START_TIME: &str = "2026-06-10T12:00:00Z";

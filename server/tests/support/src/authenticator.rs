@@ -4,10 +4,8 @@ use async_trait::async_trait;
 use passkey_authenticator::{Authenticator, UiHint, UserCheck, UserValidationMethod};
 use passkey_client::{Client, DefaultClientData};
 use passkey_crypto::AvailableBackend;
-use passkey_types::{
-    Passkey,
-    ctap2::{Aaguid, Ctap2Error},
-};
+use passkey_types::Passkey;
+use passkey_types::ctap2::{Aaguid, Ctap2Error};
 use serde::de::DeserializeOwned;
 use serde_json::{Value, json};
 use tokio::sync::Mutex;

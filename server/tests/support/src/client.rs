@@ -1,6 +1,8 @@
 use std::net::SocketAddr;
 
-use reqwest::{Client, Method, RequestBuilder, header::HeaderMap, redirect::Policy};
+use reqwest::header::HeaderMap;
+use reqwest::redirect::Policy;
+use reqwest::{Client, Method, RequestBuilder};
 use serde_json::Value;
 use url::Url;
 use vouchmint::storage::install_tls_provider;

@@ -1,6 +1,7 @@
 use serde_json::{Value, json};
 use uuid::Uuid;
-use vouchmint::{fundings::settlement::complete_funding, withdrawals::send_due_payouts};
+use vouchmint::fundings::settlement::complete_funding;
+use vouchmint::withdrawals::send_due_payouts;
 
 use crate::{CampaignBuilder, TestApp, TestBrandOwner, TestReferral, TestUser};
 

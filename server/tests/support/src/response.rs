@@ -1,4 +1,5 @@
-use reqwest::{RequestBuilder, header::HeaderMap};
+use reqwest::RequestBuilder;
+use reqwest::header::HeaderMap;
 use serde_json::{Value, json};
 use uuid::Uuid;
 

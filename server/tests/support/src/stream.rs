@@ -2,7 +2,8 @@ use reqwest::{Method, Response};
 use serde_json::Value;
 use tokio::time::timeout;
 
-use crate::{ApiClient, wait::WAIT_TIMEOUT};
+use crate::ApiClient;
+use crate::wait::WAIT_TIMEOUT;
 
 /// An open `/stream` response.
 pub struct EventStream {

@@ -1,4 +1,6 @@
-use std::{collections::HashMap, future, sync::Mutex};
+use std::collections::HashMap;
+use std::future;
+use std::sync::Mutex;
 
 use anyhow::bail;
 use async_trait::async_trait;

@@ -2,10 +2,8 @@ use std::sync::Arc;
 
 use async_trait::async_trait;
 use chrono::TimeDelta;
-use vouchmint::{
-    billing::verifier::{ReceiptError, ReceiptVerifier, VerifiedReceipt},
-    clock::Clock,
-};
+use vouchmint::billing::verifier::{ReceiptError, ReceiptVerifier, VerifiedReceipt};
+use vouchmint::clock::Clock;
 
 const PLAN_DURATION: TimeDelta = TimeDelta::days(30);
 const MAX_ID_LENGTH: usize = 100;
