@@ -88,6 +88,8 @@ export class BrandSimulation {
   /** Covers the owed and pending commission, with at least `FUNDING_STEP` to spare. */
   private async addFunds(scenario: Scenario): Promise<void> {
     const { api, user } = this.owner;
+    // The real server adds a new conversion to the balances in a job.
+    await scenario.runJobs();
     const [balance] = (await api.get('/me/brand-balances')).balances;
     const deficit = balance ? Decimal.add(balance.owed, balance.pending).minus(balance.funded) : 0;
     const amount = Decimal.add(deficit, FUNDING_STEP).toNearest(FUNDING_STEP, Decimal.ROUND_CEIL);
