@@ -14,6 +14,7 @@ export default defineConfig<ServerOptions>({
   projects: [
     { name: 'contract-fake', testDir: 'test/contract', use: { serverKind: 'fake' } },
     { name: 'contract-rust', testDir: 'test/contract', use: { serverKind: 'rust' } },
+    { name: 'faults', testDir: 'test/faults' },
     {
       name: 'e2e',
       testDir: 'test/e2e',

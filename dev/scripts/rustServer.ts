@@ -16,7 +16,9 @@ export function buildRustServer(signal: AbortSignal): Promise<void> {
   return runProcess('npm', ['run', '--silent', 'build:server'], { signal, detached: true });
 }
 
-export function isServerHealthy({ loopbackUrl }: ServerAddress): Promise<boolean> {
+export function isServerHealthy({
+  loopbackUrl,
+}: Pick<ServerAddress, 'loopbackUrl'>): Promise<boolean> {
   return fetch(`${loopbackUrl}/health`, { signal: AbortSignal.timeout(HEALTH_TIMEOUT_MS) }).then(
     (response) => response.ok,
     () => false,

@@ -1,0 +1,34 @@
+import type { Brand } from '@/api/types';
+import { DEFAULT_CURRENCY } from '@/constants/currencies';
+
+import { Scenario, type Account } from '../scenario';
+import type { Deployment } from './Deployment';
+import type { Instance } from './Instance';
+
+/** The production binary has no control routes, so codes come by mail and results by command. */
+export class ProductionScenario extends Scenario {
+  constructor(
+    private readonly deployment: Deployment,
+    instance: Instance,
+  ) {
+    super({ baseUrl: instance.url, fetch });
+  }
+
+  override async getCode(email: string): Promise<string> {
+    return this.deployment.mailbox.getCode(email);
+  }
+
+  override async purchasePlan(owner: Account): Promise<Brand> {
+    await this.deployment.runCommand('plan', 'activate', owner.user.email, '--days', '30');
+    return owner.api.get('/me/brand');
+  }
+
+  override async fundBrand(
+    owner: Account,
+    amount: string,
+    currency = DEFAULT_CURRENCY,
+  ): Promise<void> {
+    const funding = await owner.api.post('/fundings', { body: { amount, currency } });
+    await this.deployment.runCommand('funding', 'complete', funding.id, '--amount', amount);
+  }
+}
