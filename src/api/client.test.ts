@@ -1,6 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-import { createApiClient, type ApiClientOptions } from './client';
+import { type ApiClientOptions, createApiClient, REQUEST_TIMEOUT_MS } from './client';
 
 function createAdapter(status: number, data?: unknown) {
   return jest.fn((config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
@@ -52,13 +52,27 @@ test('reports the error page of a proxy as unreachable', async () => {
   await expect(request).rejects.toMatchObject({ kind: 'unreachable' });
 });
 
-test.each([
-  [AxiosError.ETIMEDOUT, 'timeout'],
-  [AxiosError.ERR_NETWORK, 'unreachable'],
-])('reports %s as %s', async (code, expectedKind) => {
-  const adapter = () => Promise.reject(new AxiosError('No response', code));
+test('reports a network error as unreachable', async () => {
+  const adapter = () => Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
 
-  await expect(createClient({ adapter }).get('/me')).rejects.toMatchObject({ kind: expectedKind });
+  await expect(createClient({ adapter }).get('/me')).rejects.toMatchObject({ kind: 'unreachable' });
+});
+
+test('reports a timeout even when the transport calls it a network error', async () => {
+  jest.useFakeTimers();
+  const adapter = ({ signal }: InternalAxiosRequestConfig) =>
+    new Promise<AxiosResponse>((_, reject) => {
+      signal?.addEventListener?.('abort', () =>
+        reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
+      );
+    });
+  const result = createClient({ adapter })
+    .get('/me')
+    .catch((error) => error);
+
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
+
+  expect(await result).toMatchObject({ kind: 'timeout' });
 });
 
 describe('a 401 response', () => {

@@ -39,17 +39,15 @@ function toApiError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError 
     const { code, message, fields } = response.data;
     return new ApiError('refusal', message, { status: response.status, code, fields });
   }
-  return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable', error.message);
+  // The timeout is the only cause of a cancellation.
+  return error.code === 'ERR_CANCELED'
+    ? new ApiError('timeout', `no response within ${REQUEST_TIMEOUT_MS} ms`)
+    : new ApiError('unreachable', error.message);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
   const { baseUrl, adapter, getToken, getLanguage, onUnauthorized } = options;
-  const http = create({
-    baseURL: baseUrl,
-    adapter,
-    timeout: REQUEST_TIMEOUT_MS,
-    transitional: { clarifyTimeoutError: true },
-  });
+  const http = create({ baseURL: baseUrl, adapter });
 
   async function sendRequest(
     method: HttpMethod,
@@ -57,12 +55,16 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     { path, query, body }: UntypedOptions = {},
   ): Promise<unknown> {
     const token = getToken?.();
+    // Not axios's `timeout`: React Native on Android reports its expiry as a network error.
+    const controller = new AbortController();
+    const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
     try {
       const response = await http.request<unknown>({
         method,
         url: expandPath(template, path),
         params: query,
         data: body,
+        signal: controller.signal,
         headers: {
           Authorization: token ? `Bearer ${token}` : undefined,
           'Accept-Language': getLanguage?.(),
@@ -78,6 +80,8 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         onUnauthorized?.();
       }
       throw toApiError(error);
+    } finally {
+      clearTimeout(timeout);
     }
   }
 
