@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '@/themes';
 
@@ -24,7 +24,18 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        textProps.adjustsFontSizeToFit && styles.fitted,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // iOS does not shrink a fixed line height. When rounding makes the frame shorter than the line,
+  // no font size fits and the text is drawn at 4 points.
+  fitted: { lineHeight: undefined, includeFontPadding: false },
+});
