@@ -53,7 +53,6 @@ export function CodeInput({ label, value, error, onChange }: CodeInputProps): Re
           onBlur={() => setIsFocused(false)}
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           style={[StyleSheet.absoluteFill, styles.input]}
@@ -84,6 +83,7 @@ const createStyles = defineStyles(({ colors }) => ({
   focused: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.card },
   invalid: { borderColor: colors.error },
   digit: { fontSize: 22, lineHeight: 30 },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the caret;
+  // `caretHidden` would remove the Paste menu on Android.
   input: { opacity: 0.02, color: 'transparent', outlineStyle: 'solid', outlineWidth: 0 },
 }));
