@@ -18,3 +18,12 @@ test('rejects with any other error', async () => {
 
   await expect(devicePasskeys.getCredential({})).rejects.toThrow('NoCredentials');
 });
+
+test('replaces null extension results with an empty object', async () => {
+  jest.mocked(get).mockResolvedValue({ id: 'credential', clientExtensionResults: null });
+
+  expect(await devicePasskeys.getCredential({})).toEqual({
+    id: 'credential',
+    clientExtensionResults: {},
+  });
+});

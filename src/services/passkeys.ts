@@ -16,10 +16,14 @@ function isCancellation({ code, message, name }: Error & { code?: unknown }): bo
   return code === 'ERR_USER_CANCELLED' || message === 'UserCancelled' || name === 'NotAllowedError';
 }
 
-async function completeCeremony(ceremony: Promise<object | null>): Promise<WebAuthnJson | null> {
+async function completeCeremony(
+  ceremony: Promise<{ clientExtensionResults?: object | null } | null>,
+): Promise<WebAuthnJson | null> {
   try {
     const credential = await ceremony;
-    return credential && { ...credential };
+    if (!credential) return null;
+    // The native modules report an absent member as null, where WebAuthn requires an object.
+    return { ...credential, clientExtensionResults: credential.clientExtensionResults ?? {} };
   } catch (error) {
     if (error instanceof Error && isCancellation(error)) return null;
     throw error;
