@@ -1,4 +1,5 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { createDeviceConnectivity } from './connectivity';
 
@@ -27,3 +28,11 @@ test.each([
     expect(listener).toHaveBeenCalledWith(expected);
   },
 );
+
+test('checks the connection again on return to the foreground', () => {
+  connectivity.subscribe(jest.fn());
+
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 export interface Connectivity {
   /** Reports the current state and each change. Returns a function that unsubscribes. */
@@ -15,7 +16,17 @@ export function createDeviceConnectivity(apiUrl: string): Connectivity {
         useNativeReachability: false,
       });
       // `isInternetReachable` is null until the first check completes.
-      return NetInfo.addEventListener((state) => listener(state.isInternetReachable !== false));
+      const unsubscribe = NetInfo.addEventListener((state) =>
+        listener(state.isInternetReachable !== false),
+      );
+      // iOS reports no network change to an app in the background.
+      const appStateSubscription = AppState.addEventListener('change', (appState) => {
+        if (appState === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
     },
   };
 }
