@@ -31,6 +31,9 @@ export type EntryRoute = 'Welcome' | 'RoleChoice' | 'Home';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26, a swipe to the right anywhere goes back by default, also one that scrubs a chart. */
+const CHART_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Registers only the screens of the flow that starts at `entryRoute`, so no link leaves it. */
 export function RootStack({ entryRoute }: { entryRoute: EntryRoute }): ReactElement {
   return (
@@ -53,11 +56,19 @@ export function RootStack({ entryRoute }: { entryRoute: EntryRoute }): ReactElem
           <Stack.Screen name="Notifications" component={NotificationsScreen} />
           <Stack.Screen name="Brand" component={BrandScreen} />
           <Stack.Screen name="CampaignDetail" component={CampaignDetailScreen} />
-          <Stack.Screen name="LinkStats" component={LinkStatsScreen} />
+          <Stack.Screen
+            name="LinkStats"
+            component={LinkStatsScreen}
+            options={CHART_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="Conversions" component={ConversionsScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
           <Stack.Screen name="CampaignEditor" component={CampaignEditorScreen} />
-          <Stack.Screen name="CampaignDashboard" component={CampaignDashboardScreen} />
+          <Stack.Screen
+            name="CampaignDashboard"
+            component={CampaignDashboardScreen}
+            options={CHART_SCREEN_OPTIONS}
+          />
           <Stack.Screen name="RecordSale" component={RecordSaleScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="EditBrand" component={EditBrandScreen} />
