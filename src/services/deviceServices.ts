@@ -24,7 +24,14 @@ export function createDeviceServices(apiUrl: string): Services {
     eventStream: createEventStream(fetch),
     passkeys: devicePasskeys,
     push: devicePush,
-    tokenStore: createTokenStore(SecureStore),
+    tokenStore: createTokenStore({
+      ...SecureStore,
+      // The default would restore the session token from a backup onto another device.
+      setItemAsync: (key, value) =>
+        SecureStore.setItemAsync(key, value, {
+          keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        }),
+    }),
     uploads: deviceUploads,
   };
 }
