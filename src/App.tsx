@@ -9,6 +9,7 @@ import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { VersionGate } from '@/components/VersionGate';
 import { useDeviceStateListeners } from '@/hooks/useDeviceStateListeners';
+import { useSystemAppearanceSync } from '@/hooks/useSystemAppearanceSync';
 import { LanguageProvider } from '@/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ServicesContext, type Services } from '@/services';
@@ -37,6 +38,7 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 function AppContent(): ReactElement {
+  useSystemAppearanceSync();
   // Held here because SessionProvider remounts its children at sign-in and sign-out.
   const [isUpdateDismissed, setIsUpdateDismissed] = useState(false);
 

@@ -12,6 +12,13 @@ const connectivity: Connectivity = {
   },
 };
 
+const systemAppearance: Services['systemAppearance'] = {
+  setAppearance: (appearance) => {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
+};
+
 const tokenStore = createTokenStore({
   getItemAsync: async (key) => localStorage.getItem(key),
   setItemAsync: async (key, value) => localStorage.setItem(key, value),
@@ -23,4 +30,9 @@ const uploads: Uploads = {
 };
 
 /** Replacements for the device services that do not work in the browser preview. */
-export const browserServices: Partial<Services> = { connectivity, tokenStore, uploads };
+export const browserServices: Partial<Services> = {
+  connectivity,
+  systemAppearance,
+  tokenStore,
+  uploads,
+};

@@ -10,6 +10,7 @@ import { createDeviceConnectivity } from './connectivity';
 import { createEventStream } from './eventStream';
 import { devicePasskeys } from './passkeys';
 import { devicePush } from './push';
+import { deviceSystemAppearance } from './systemAppearance';
 import { createTokenStore } from './tokenStore';
 import { deviceUploads } from './uploads';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     eventStream: createEventStream(fetch),
     passkeys: devicePasskeys,
     push: devicePush,
+    systemAppearance: deviceSystemAppearance,
     tokenStore: createTokenStore({
       ...SecureStore,
       // The default would restore the session token from a backup onto another device.

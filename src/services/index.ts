@@ -6,6 +6,7 @@ import type { Connectivity } from './connectivity';
 import type { EventStream } from './eventStream';
 import type { Passkeys } from './passkeys';
 import type { Push } from './push';
+import type { SystemAppearance } from './systemAppearance';
 import type { TokenStore } from './tokenStore';
 import type { Uploads } from './uploads';
 
@@ -30,6 +31,7 @@ export interface Services {
   eventStream: EventStream;
   passkeys: Passkeys;
   push: Push;
+  systemAppearance: SystemAppearance;
   tokenStore: TokenStore;
   uploads: Uploads;
 }

@@ -49,6 +49,7 @@ export function createTestServices(server: TestServer) {
       getCredential: jest.fn().mockResolvedValue({ id: 'test-credential' }),
     },
     push: new FakePush(),
+    systemAppearance: { setAppearance: jest.fn() },
     tokenStore: createTokenStore({
       getItemAsync: async (key) => keystore.get(key) ?? null,
       setItemAsync: async (key, value) => void keystore.set(key, value),

@@ -25,6 +25,14 @@ test('applies the dark appearance at once', async () => {
   });
 });
 
+test('applies the appearance to the views that the system draws', async () => {
+  const { services } = await renderApp(await createSettingsOptions());
+
+  await selectOption('Dark');
+
+  expect(services.systemAppearance.setAppearance).toHaveBeenLastCalledWith('dark');
+});
+
 test('shows the version of the app', async () => {
   const { services } = await renderApp(await createSettingsOptions());
 
