@@ -26,6 +26,7 @@ export function FormScreen({
           ref={scrollViewRef}
           // Leaves room for the footer and for the message under the focused field.
           bottomOffset={footerHeight + spacing.xxxl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

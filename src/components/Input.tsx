@@ -1,5 +1,6 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { defineStyles, sizes, spacing, useStyles, useTheme } from '@/themes';
@@ -38,10 +39,12 @@ export function Input({
   onBlur,
   ...inputProps
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const sheet = useBottomSheetInternal(true);
+  const hasKeypad = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
 
   return (
     <FieldFrame
@@ -59,6 +62,8 @@ export function Input({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
+        // iOS keypads have no return key. This adds a toolbar with one.
+        inputAccessoryViewButtonLabel={hasKeypad ? t('common.done') : undefined}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
