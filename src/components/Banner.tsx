@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing, type Tone, tones, useTheme } from '@/themes';
 
 import { Button, type ButtonProps } from './Button';
@@ -37,12 +38,18 @@ export function Banner({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
       <View style={styles.body}>
-        <View accessible role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        <View
+          accessible
+          role={isError ? 'alert' : undefined}
+          aria-live={isError ? 'off' : 'polite'}
+        >
           {title ? (
             <Text variant="bodyStrong" color={foreground}>
               {title}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { defineStyles, radii, sizes, spacing, useStyles } from '@/themes';
 
+import { FieldError } from './FieldError';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
 
@@ -46,11 +47,7 @@ export function FieldFrame({
       >
         {children}
       </View>
-      {error ? (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <Text variant="caption" color="onSurfaceVariant">
           {hint}

@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { defineStyles, durations, radii, sizes, spacing, useStyles } from '@/themes';
 
 import { IconButton } from './IconButton';
@@ -50,6 +51,7 @@ export function SheetView({
   const isTopSheet = use(TopSheetIdContext) === sheetId;
   const topInset = insets.top + spacing.xxl;
 
+  useAnnouncement(title);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);

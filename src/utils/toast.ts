@@ -24,7 +24,7 @@ export function showToast({
   icon,
   onPress,
 }: ToastOptions): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(description ? `${message}\n${description}` : message);
   Toast.show({
     type: tone,
     text1: message,

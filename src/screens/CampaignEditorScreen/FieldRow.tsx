@@ -2,8 +2,8 @@ import { useField } from 'formik';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { FieldError } from '@/components/FieldError';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { spacing } from '@/themes';
 
 import type { CampaignValues } from './campaignValues';
@@ -26,11 +26,7 @@ export function FieldRow({ name, onPress, ...rowProps }: FieldRowProps): ReactEl
   return (
     <>
       <ListRow {...rowProps} onPress={openSheet} />
-      {error ? (
-        <Text variant="caption" color="error" role="alert" style={styles.error}>
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} style={styles.error} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
 import { defineStyles, radii, sizes, spacing, useStyles, useTheme } from '@/themes';
 
@@ -58,11 +59,7 @@ export function CodeInput({ label, value, error, onChange }: CodeInputProps): Re
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error ? (
-        <Text variant="caption" color="error" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }
