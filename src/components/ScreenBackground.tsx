@@ -1,5 +1,5 @@
 import { memo, type PropsWithChildren, type ReactElement, useId } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
 import { type ColorName, defineStyles, useStyles, useTheme } from '@/themes';
@@ -24,6 +24,12 @@ const DARK_GLOWS: Glow[] = [
   { color: 'primaryGlow', opacity: 0.8, center: [0.1, 0.02], radii: [0.9, 0.32] },
 ];
 
+/**
+ * The glows are drawn this many times smaller and scaled up. Phones rasterize an SVG on the CPU,
+ * and at full size each mounted screen would hold a bitmap of about 10 MB.
+ */
+const GLOW_SCALE = 4;
+
 /** Fills the screen with the soft gradient and lays `children` over it. */
 export function ScreenBackground({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles(createStyles);
@@ -38,12 +44,15 @@ export function ScreenBackground({ children }: PropsWithChildren): ReactElement 
 
 const Glows = memo(function Glows(): ReactElement {
   const { colors, isDark } = useTheme();
-  const { width, height } = useWindowDimensions();
+  const styles = useStyles(createStyles);
+  const windowSize = useWindowDimensions();
+  const width = Math.ceil(windowSize.width / GLOW_SCALE);
+  const height = Math.ceil(windowSize.height / GLOW_SCALE);
   const idPrefix = useId();
   const glows = isDark ? DARK_GLOWS : LIGHT_GLOWS;
 
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={styles.glows}>
       <Svg width={width} height={height}>
         <Defs>
           {glows.map(({ color, opacity }, index) => (
@@ -70,4 +79,11 @@ const Glows = memo(function Glows(): ReactElement {
 
 const createStyles = defineStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  glows: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    transformOrigin: 'left top',
+    transform: [{ scale: GLOW_SCALE }],
+  },
 }));
