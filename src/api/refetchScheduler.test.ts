@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { InfiniteQueryObserver, QueryObserver } from '@tanstack/react-query';
 
 import { createQueryClient } from './queryClient';
 import { createRefetchScheduler } from './refetchScheduler';
@@ -66,4 +66,42 @@ test('shows a change that happens during the first fetch', async () => {
   await jest.runAllTimersAsync();
 
   expect(getShownCount()).toBe(1);
+});
+
+describe('in a paginated list', () => {
+  /** Each page holds the value that `server.version` had when it was requested. */
+  async function observeList() {
+    const queryClient = createQueryClient();
+    const server = { version: 1 };
+    const observer = new InfiniteQueryObserver(queryClient, {
+      queryKey: ['links'],
+      queryFn: () => new Promise((resolve) => setTimeout(resolve, 500, server.version)),
+      initialPageParam: 0,
+      getNextPageParam: (_, pages) => pages.length,
+    });
+    observer.subscribe(() => {});
+    await jest.runAllTimersAsync();
+    return { server, observer, scheduleRefetch: createRefetchScheduler(queryClient) };
+  }
+
+  test('a change does not cancel the loading of the next page', async () => {
+    const { observer, scheduleRefetch } = await observeList();
+    void observer.fetchNextPage();
+
+    scheduleRefetch('links');
+    await jest.runAllTimersAsync();
+
+    expect(observer.getCurrentResult().data?.pages).toHaveLength(2);
+  });
+
+  test('loading the next page does not lose a change', async () => {
+    const { server, observer, scheduleRefetch } = await observeList();
+    server.version = 2;
+    scheduleRefetch('links');
+
+    void observer.fetchNextPage();
+    await jest.runAllTimersAsync();
+
+    expect(observer.getCurrentResult().data?.pages).toEqual([2, 2]);
+  });
 });

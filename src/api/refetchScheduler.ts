@@ -1,8 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { invalidateTopics, type QueryTopic } from './topics';
+import type { QueryTopic } from './topics';
 
-export const MIN_REFETCH_INTERVAL_MS = 300;
+const MIN_REFETCH_INTERVAL_MS = 300;
 
 /**
  * Returns a function that refetches a topic at once, and merges the calls made during that refetch
@@ -12,24 +12,20 @@ export function createRefetchScheduler(queryClient: QueryClient): (topic: QueryT
   const changedTopics = new Set<QueryTopic>();
   const refetchingTopics = new Set<QueryTopic>();
 
-  function hasInitialFetch(topic: QueryTopic): boolean {
-    return (
-      queryClient.isFetching({
-        queryKey: [topic],
-        predicate: ({ state }) => state.data === undefined,
-      }) > 0
-    );
-  }
-
   async function refetchTopic(topic: QueryTopic): Promise<void> {
+    const filters = { queryKey: [topic] };
     refetchingTopics.add(topic);
     while (changedTopics.delete(topic)) {
-      // Invalidation does not restart a query's first fetch, whose response may predate the change.
-      if (hasInitialFetch(topic)) changedTopics.add(topic);
+      // A fetch in progress is left to finish, since it may be loading the next page of a list.
+      // Its response may predate the change.
+      if (queryClient.isFetching(filters) > 0) changedTopics.add(topic);
       await Promise.all([
-        invalidateTopics(queryClient, [topic]),
+        queryClient.invalidateQueries(filters, { cancelRefetch: false }),
         new Promise((resolve) => setTimeout(resolve, MIN_REFETCH_INTERVAL_MS)),
       ]);
+      // Loading the next page of a list cancels the refetch of its earlier pages.
+      const queries = queryClient.getQueryCache().findAll({ ...filters, type: 'active' });
+      if (queries.some(({ state }) => state.fetchMeta?.fetchMore)) changedTopics.add(topic);
     }
     refetchingTopics.delete(topic);
   }
