@@ -28,6 +28,8 @@ export function useDiscoverQuery(filters: CampaignFilters = {}): ListQuery<Campa
     queryKey: [...DISCOVER_KEY, filters],
     fetchPage: (cursor) => client.get('/campaigns', { query: { ...filters, cursor } }),
     keepsPreviousItems: true,
+    // Each pause in typing is a query of its own.
+    isTransient: Boolean(filters.query),
   });
 }
 

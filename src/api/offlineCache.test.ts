@@ -5,6 +5,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { ME_KEY } from './account';
 import { createPersistOptions, MAX_CACHE_LENGTH, OFFLINE_CACHE_KEY } from './offlineCache';
 import { createQueryClient } from './queryClient';
 
@@ -28,6 +29,17 @@ test('drops the least recently updated query to stay within the size limit', asy
 
   expect(restoredClient.getQueriesData({}).map(([key]) => key)).toEqual([['newer']]);
   expect((await AsyncStorage.getItem(OFFLINE_CACHE_KEY))?.length).toBeLessThan(MAX_CACHE_LENGTH);
+});
+
+test('keeps the account when newer data fills the cache', async () => {
+  const queryClient = createQueryClient();
+  const largeText = 'x'.repeat(MAX_CACHE_LENGTH * 0.6);
+  queryClient.setQueryData(ME_KEY, largeText, { updatedAt: 1 });
+  queryClient.setQueryData(['newer'], largeText, { updatedAt: 2 });
+
+  const restoredClient = await saveAndRestore(queryClient);
+
+  expect(restoredClient.getQueriesData({}).map(([key]) => key)).toEqual([ME_KEY]);
 });
 
 test('saves only the first three pages of a list', async () => {

@@ -40,17 +40,22 @@ function trimQuery(query: SavedQuery): SavedQuery {
   };
 }
 
-/** Serializes the most recently updated queries that fit in `MAX_CACHE_LENGTH`. */
+/** The account comes first, because no screen opens without it; then the most recent data. */
+function getPriority({ queryKey, state }: SavedQuery): number {
+  return queryKey[0] === 'account' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+}
+
+/** Serializes the queries of the highest priority that fit in `MAX_CACHE_LENGTH`. */
 function serializeCache(client: PersistedClient): string {
   const serializeWith = (queries: SavedQuery[]): string =>
     JSON.stringify({ ...client, clientState: { mutations: [], queries } });
-  const newestFirst = client.clientState.queries
+  const sortedQueries = client.clientState.queries
     .map(trimQuery)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    .sort((a, b) => getPriority(b) - getPriority(a));
 
   const savedQueries: SavedQuery[] = [];
   let remainingLength = MAX_CACHE_LENGTH - serializeWith([]).length;
-  for (const query of newestFirst) {
+  for (const query of sortedQueries) {
     const length = `${JSON.stringify(query)},`.length;
     if (length <= remainingLength) {
       savedQueries.push(query);

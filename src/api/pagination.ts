@@ -7,6 +7,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
+const TRANSIENT_GC_TIME_MS = 60_000;
+
 export interface Page<Item> {
   items: Item[];
   nextCursor?: string | null;
@@ -21,6 +23,8 @@ interface ListQueryOptions<Item> {
   enabled?: boolean;
   /** Keeps the previous key's items on screen while those of `queryKey` load. */
   keepsPreviousItems?: boolean;
+  /** Keeps the items out of the offline cache, and discards them soon after their last use. */
+  isTransient?: boolean;
 }
 
 function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -41,6 +45,7 @@ export function useListQuery<Item>(options: ListQueryOptions<Item>): ListQuery<I
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
     placeholderData: options.keepsPreviousItems ? keepPreviousDataOnline : undefined,
+    ...(options.isTransient && { gcTime: TRANSIENT_GC_TIME_MS, meta: { persist: false } }),
   });
 }
 
