@@ -35,10 +35,12 @@ export function useApiMutation<Result, Variables = void>({
     networkMode: 'always',
     scope,
     mutationFn: (variables) => sendRequest(client, variables),
-    onSuccess: (result, variables) => {
-      if (getQueryKey) {
-        queryClient.setQueryData(getQueryKey(result, variables), result);
-      }
+    onSuccess: async (result, variables) => {
+      if (!getQueryKey) return;
+      const queryKey = getQueryKey(result, variables);
+      // A read that started before the write would replace its result with older data.
+      await queryClient.cancelQueries({ queryKey, exact: true });
+      queryClient.setQueryData(queryKey, result);
     },
     // Also after an error: a timed-out write may have committed, and a conflict implies stale data.
     onSettled: () => void invalidateTopics(queryClient, invalidatedTopics),
