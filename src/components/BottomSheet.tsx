@@ -21,13 +21,16 @@ export type BottomSheetProps = Omit<SheetViewProps, 'sheetId'>;
 
 /** A modal sheet. Its content mounts anew each time that `isOpen` becomes true. */
 export function BottomSheet(props: BottomSheetProps): ReactElement | null {
-  const { isOpen, onClose } = props;
+  const { isOpen, onClose, isDismissible = true } = props;
   const sheetId = useId();
   const registerSheet = use(RegisterSheetContext);
   const navigation = use(NavigationContext);
   const formik = use(FormikContext);
   const presentation = usePresentation(props);
   const closeSheet = useEffectEvent(onClose);
+  const dismissSheet = useEffectEvent(() => {
+    if (isDismissible) onClose();
+  });
 
   // The screen's keyboard would cover the sheet. A layout effect runs before the portal's content
   // mounts, so a field with autoFocus in the sheet keeps its focus.
@@ -43,7 +46,7 @@ export function BottomSheet(props: BottomSheetProps): ReactElement | null {
     const unregisterSheet = registerSheet?.(sheetId);
     const removeBlurListener = navigation?.addListener('blur', () => closeSheet());
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
+      dismissSheet();
       return true;
     });
 

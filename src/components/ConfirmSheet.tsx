@@ -19,6 +19,7 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   /** The sheet stays open until the caller closes it, so that it can show `error`. */
   onConfirm: () => void;
+  /** Also keeps the sheet open: closing it would not cancel the request, only hide its result. */
   isLoading?: boolean;
   isDisabled?: boolean;
   isDestructive?: boolean;
@@ -36,6 +37,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  isLoading = false,
   isDestructive = false,
   error,
   children,
@@ -44,18 +46,24 @@ export function ConfirmSheet({
   const { t } = useTranslation();
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title}>
+    <BottomSheet isOpen={isOpen} onClose={onClose} isDismissible={!isLoading} title={title}>
       <Text color="onSurfaceVariant" align="center">
         {message}
       </Text>
       {children}
       {error ? <Banner tone="error" message={getErrorMessage(error)} /> : null}
       <ButtonRow>
-        <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onClose} />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          isDisabled={isLoading}
+          onPress={onClose}
+        />
         <Button
           {...confirmButtonProps}
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isLoading}
           onPress={onConfirm}
         />
       </ButtonRow>

@@ -4,7 +4,7 @@ import GorhomBottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -26,6 +26,8 @@ export interface SheetViewProps {
   isOpen: boolean;
   /** Called for a swipe down, a tap on the backdrop, Close and Android Back. */
   onClose: () => void;
+  /** While this is false, the user cannot close the sheet. */
+  isDismissible?: boolean;
   title: string;
   subtitle?: string;
   /** `content` fits the sheet to its children. `full` is for children that scroll by themselves. */
@@ -38,6 +40,7 @@ export function SheetView({
   sheetId,
   isOpen,
   onClose,
+  isDismissible = true,
   title,
   subtitle,
   height = 'content',
@@ -56,6 +59,11 @@ export function SheetView({
     if (!isOpen) sheetRef.current?.forceClose();
   }, [isOpen]);
 
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} isDismissible={isDismissible} />,
+    [isDismissible],
+  );
+
   const content = (
     <SurfaceContext value="panel">
       <View style={styles.header}>
@@ -68,7 +76,13 @@ export function SheetView({
           </Text>
         ) : null}
         <View style={styles.closeButton}>
-          <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.close')}
+            isDisabled={!isDismissible}
+            onPress={onClose}
+          />
         </View>
       </View>
       {children}
@@ -80,7 +94,7 @@ export function SheetView({
       role="dialog"
       aria-modal={isTopSheet}
       aria-hidden={!isTopSheet}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={isDismissible ? onClose : undefined}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <GorhomBottomSheet
@@ -90,12 +104,12 @@ export function SheetView({
         accessibilityLabel={null}
         accessibilityRole="none"
         animationConfigs={ANIMATION_CONFIG}
-        backdropComponent={SheetBackdrop}
+        backdropComponent={renderBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enableBlurKeyboardOnGesture
         enableDynamicSizing={height === 'content'}
-        enablePanDownToClose
+        enablePanDownToClose={isDismissible}
         keyboardBlurBehavior="restore"
         maxDynamicContentSize={windowHeight - topInset}
         snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -118,7 +132,11 @@ export function SheetView({
 
 // The library's own backdrop, background and handle announce themselves in English only.
 
-function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactElement {
+function SheetBackdrop({
+  style,
+  isDismissible,
+  ...backdropProps
+}: BottomSheetBackdropProps & { isDismissible: boolean }): ReactElement {
   const styles = useStyles(createStyles);
 
   return (
@@ -128,6 +146,7 @@ function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): R
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}
+        pressBehavior={isDismissible ? 'close' : 'none'}
         style={[style, styles.backdrop]}
       />
     </View>
