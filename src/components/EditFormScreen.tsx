@@ -37,6 +37,7 @@ export function EditFormScreen<Values extends FormikValues>({
     onSubmit: async (values, helpers) => {
       try {
         await onSave(schema.cast(values));
+        helpers.resetForm({ values, isSubmitting: true });
         showToast({ message: t('common.saved') });
         if (navigation.isFocused()) navigation.goBack();
       } catch (error) {
@@ -58,7 +59,7 @@ export function EditFormScreen<Values extends FormikValues>({
           />
         }
       />
-      <UnsavedChangesGuard hasChanges={form.dirty && !form.isSubmitting} />
+      <UnsavedChangesGuard hasChanges={form.dirty} />
     </FormikProvider>
   );
 }

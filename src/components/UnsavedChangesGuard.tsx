@@ -1,11 +1,11 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface UnsavedChangesGuardProps {
-  /** With Formik, `dirty && !isSubmitting`, so that the form can navigate away when it saves. */
+  /** Formik's `dirty`. A form that has saved resets itself to the saved values before it leaves. */
   hasChanges: boolean;
 }
 
@@ -17,6 +17,11 @@ export function UnsavedChangesGuard({ hasChanges }: UnsavedChangesGuardProps): R
 
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
+  // A form that resets and leaves in the same render is still blocked by its previous state.
+  useEffect(() => {
+    if (blockedAction && !hasChanges) navigation.dispatch(blockedAction);
+  }, [blockedAction, hasChanges, navigation]);
+
   const discardChanges = (): void => {
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
@@ -24,7 +29,7 @@ export function UnsavedChangesGuard({ hasChanges }: UnsavedChangesGuardProps): R
 
   return (
     <ConfirmSheet
-      isOpen={blockedAction !== null}
+      isOpen={blockedAction !== null && hasChanges}
       onClose={() => setBlockedAction(null)}
       title={t('components.unsavedChanges.title')}
       message={t('components.unsavedChanges.message')}

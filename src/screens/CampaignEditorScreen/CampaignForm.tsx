@@ -92,7 +92,7 @@ export function CampaignForm({
         />
         {campaign ? <ManageRows campaign={campaign} /> : null}
       </FormScreen>
-      <UnsavedChangesGuard hasChanges={form.dirty && !form.isSubmitting} />
+      <UnsavedChangesGuard hasChanges={form.dirty} />
     </FormikProvider>
   );
 }

@@ -35,3 +35,21 @@ test('asks before Back discards a change', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('asks before Back leaves a save that may still fail', async () => {
+  const { server } = await editDisplayName('Ana');
+  server.hangRoute('PATCH /me');
+  await pressButton('Save');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('leaves without a question once the change is saved', async () => {
+  await editDisplayName('Ana');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('heading', { name: 'Discover' })).toBeVisible();
+});

@@ -79,7 +79,7 @@ export function PayoutAccountScreen({
           </>
         ) : null}
       </FormScreen>
-      <UnsavedChangesGuard hasChanges={form.dirty && !form.isSubmitting} />
+      <UnsavedChangesGuard hasChanges={form.dirty} />
     </FormikProvider>
   );
 }

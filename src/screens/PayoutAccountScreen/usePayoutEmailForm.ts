@@ -44,6 +44,7 @@ export function usePayoutEmailForm(onSaved: () => void): PayoutEmailForm {
 
   async function saveEmail(email: string, code?: string): Promise<void> {
     if (email !== user.payoutEmail) await setPayoutEmail({ email, code });
+    form.resetForm({ values: { email, code: '' }, isSubmitting: true });
     showToast({ message: t('payoutAccount.saved') });
     onSaved();
   }
