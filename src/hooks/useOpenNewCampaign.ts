@@ -9,7 +9,9 @@ export function useOpenNewCampaign(): () => void {
   const brand = useOwnBrandQuery().data;
 
   return () => {
-    if (brand && hasUsablePlan(brand)) {
+    if (brand === null) {
+      navigation.navigate('EditBrand');
+    } else if (brand && hasUsablePlan(brand)) {
       navigation.navigate('CampaignEditor');
     } else {
       // The paywall waits for a brand that has not loaded, and forwards one with an active plan.

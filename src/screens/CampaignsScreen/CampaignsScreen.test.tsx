@@ -152,3 +152,15 @@ describe('on any window width', () => {
     expect(await screen.findAllByRole('button', { name: 'Create campaign' })).toHaveLength(1);
   });
 });
+
+test('Create asks for the brand when the account has the role but no brand', async () => {
+  const server = createTestServer();
+  const user = await server.scenario.createPromoter();
+  await user.api.patch('/me', { body: { roles: ['brand'] } });
+  await renderApp({ server, user });
+  await screen.findByText('Promoters see its name and logo on every campaign.');
+
+  await pressButton('Create campaign');
+
+  expect(await screen.findByLabelText('Brand name')).toBeOnTheScreen();
+});
