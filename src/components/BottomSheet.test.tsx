@@ -1,3 +1,4 @@
+import GorhomBottomSheet from '@gorhom/bottom-sheet';
 import { renderComponent } from '@test/renderComponent';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Formik } from 'formik';
@@ -67,4 +68,18 @@ test('a text field in a sheet edits the form outside it', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(screen.getByText('Days: 45')).toBeOnTheScreen();
+});
+
+test('a swipe closes a sheet in which nothing was typed', async () => {
+  await renderOpenSheet();
+
+  expect(screen.UNSAFE_getByType(GorhomBottomSheet).props.enablePanDownToClose).toBe(true);
+});
+
+test('a swipe does not discard typed text', async () => {
+  await renderOpenSheet();
+
+  await userEvent.type(screen.getByLabelText('Day count'), '45');
+
+  expect(screen.UNSAFE_getByType(GorhomBottomSheet).props.enablePanDownToClose).toBe(false);
 });

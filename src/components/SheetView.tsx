@@ -4,7 +4,15 @@ import GorhomBottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, use, useCallback, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -14,7 +22,9 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { defineStyles, durations, radii, sizes, spacing, useStyles } from '@/themes';
 
 import { IconButton } from './IconButton';
+import { SheetBackdrop } from './SheetBackdrop';
 import { TopSheetIdContext } from './SheetProvider';
+import { SheetTypingContext } from './SheetTypingContext';
 import { SurfaceContext } from './SurfaceContext';
 import { Text } from './Text';
 
@@ -53,6 +63,10 @@ export function SheetView({
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const isTopSheet = use(TopSheetIdContext) === sheetId;
   const topInset = insets.top + spacing.xxl;
+  const [hasTypedText, setHasTypedText] = useState(false);
+  const reportTyping = useCallback(() => setHasTypedText(true), []);
+  // A swipe or a tap outside is usually meant for the keyboard, and must not discard typed text.
+  const closesOnGesture = isDismissible && !hasTypedText;
 
   useAnnouncement(title);
   useEffect(() => {
@@ -60,8 +74,10 @@ export function SheetView({
   }, [isOpen]);
 
   const renderBackdrop = useCallback(
-    (props: BottomSheetBackdropProps) => <SheetBackdrop {...props} isDismissible={isDismissible} />,
-    [isDismissible],
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} closesOnPress={closesOnGesture} />
+    ),
+    [closesOnGesture],
   );
 
   const content = (
@@ -85,7 +101,7 @@ export function SheetView({
           />
         </View>
       </View>
-      {children}
+      <SheetTypingContext value={reportTyping}>{children}</SheetTypingContext>
     </SurfaceContext>
   );
 
@@ -109,7 +125,7 @@ export function SheetView({
         handleComponent={SheetHandle}
         enableBlurKeyboardOnGesture
         enableDynamicSizing={height === 'content'}
-        enablePanDownToClose={isDismissible}
+        enablePanDownToClose={closesOnGesture}
         keyboardBlurBehavior="restore"
         maxDynamicContentSize={windowHeight - topInset}
         snapPoints={height === 'full' ? FULL_HEIGHT_SNAP_POINTS : undefined}
@@ -130,29 +146,7 @@ export function SheetView({
   );
 }
 
-// The library's own backdrop, background and handle announce themselves in English only.
-
-function SheetBackdrop({
-  style,
-  isDismissible,
-  ...backdropProps
-}: BottomSheetBackdropProps & { isDismissible: boolean }): ReactElement {
-  const styles = useStyles(createStyles);
-
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        pressBehavior={isDismissible ? 'close' : 'none'}
-        style={[style, styles.backdrop]}
-      />
-    </View>
-  );
-}
-
+// The library's own background and handle announce themselves in English only.
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   const styles = useStyles(createStyles);
   return <View style={[style, styles.background]} />;
@@ -165,7 +159,6 @@ function SheetHandle(): ReactElement {
 
 const createStyles = defineStyles(({ colors }) => ({
   closing: { pointerEvents: 'none' },
-  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.panel,
     borderTopRightRadius: radii.panel,

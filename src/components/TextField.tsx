@@ -1,7 +1,8 @@
 import { useField } from 'formik';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useState } from 'react';
 
 import { Input, type InputProps } from './Input';
+import { SheetTypingContext } from './SheetTypingContext';
 
 export interface TextFieldProps extends Omit<InputProps, 'value'> {
   /** The name of a string value in the enclosing Formik form. */
@@ -16,6 +17,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [field, meta, { setValue, setTouched }] = useField<string>(name);
+  const reportTyping = use(SheetTypingContext);
 
   // Formik's value reaches a sheet's portal one render late. An input controlled by it directly
   // would revert each keystroke for that render, which moves the caret and ends IME composition.
@@ -30,6 +32,7 @@ export function TextField({
       onChangeText={(text) => {
         setDraft({ text, formValue: field.value });
         void setValue(text);
+        reportTyping?.();
         onChangeText?.(text);
       }}
       onBlur={(event) => {
