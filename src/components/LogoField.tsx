@@ -1,7 +1,4 @@
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from 'expo-image-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useField, useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,11 +27,10 @@ export function LogoField(): ReactElement {
   const pickLogo = async (): Promise<void> => {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: 'images',
+      // Cropping also converts a HEIC photo, which the server does not accept, to JPEG.
       allowsEditing: true,
       aspect: [1, 1],
       quality: 0.9,
-      // Converts HEIC photos, which the server does not accept.
-      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
     });
     if (assets?.[0]) await setValue(assets[0]);
   };

@@ -16,7 +16,7 @@ export type { Connectivity } from './connectivity';
 export type { EventStream } from './eventStream';
 export type { Passkeys, WebAuthnJson } from './passkeys';
 export type { Push, PushMessage, PushPermission } from './push';
-export type { Credentials, TokenStore } from './tokenStore';
+export type { Credentials } from './tokenStore';
 export type { PickedImage, Uploads } from './uploads';
 
 /** Everything that differs between a release, the development preview and a test. */

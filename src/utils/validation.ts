@@ -105,14 +105,11 @@ export function createPercentSchema(): TextSchema {
 }
 
 /** An amount in `currency`, which is a code or a `ref` to the sibling field that holds one. */
-export function createAmountSchema(
-  currency: string | Reference<string>,
-  { allowZero = false } = {},
-): TextSchema {
+export function createAmountSchema(currency: string | Reference<string>): TextSchema {
   return createDecimalSchema((amount, context) => {
     const currencyCode = context.resolve(currency);
     const decimals = getCurrencyDecimals(currencyCode);
-    if (amount.isZero() && !allowZero) {
+    if (amount.isZero()) {
       return i18n.t('validation.number.notPositive');
     }
     if (amount.gte(AMOUNT_LIMIT)) {

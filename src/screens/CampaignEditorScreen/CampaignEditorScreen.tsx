@@ -8,7 +8,6 @@ import { useCurrentUser } from '@/auth';
 import { EmptyState } from '@/components/EmptyState';
 import { PendingScreen } from '@/components/PendingScreen';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { useFormatters } from '@/i18n';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -27,7 +26,7 @@ export function CampaignEditorScreen({ route }: RootScreenProps<'CampaignEditor'
 
 function NewCampaignEditor(): ReactElement {
   const { t } = useTranslation();
-  const currency = useCurrentUser().currency ?? DEFAULT_CURRENCY;
+  const { currency } = useCurrentUser();
   const brandQuery = useOwnBrandQuery();
   const brand = brandQuery.data;
   const title = t('editor.newTitle');

@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FieldError } from '@/components/FieldError';
 import { ListRow, type ListRowProps } from '@/components/ListRow';
@@ -14,18 +14,12 @@ interface FieldRowProps extends Pick<ListRowProps, 'title' | 'value'> {
 }
 
 /** A row that opens a field's sheet and shows the field's error. */
-export function FieldRow({ name, onPress, ...rowProps }: FieldRowProps): ReactElement {
+export function FieldRow({ name, ...rowProps }: FieldRowProps): ReactElement {
   const [, { error }] = useField(name);
-
-  const openSheet = (): void => {
-    // The keyboard of a focused text field would cover the sheet.
-    Keyboard.dismiss();
-    onPress();
-  };
 
   return (
     <>
-      <ListRow {...rowProps} onPress={openSheet} />
+      <ListRow {...rowProps} />
       <FieldError message={error} style={styles.error} />
     </>
   );

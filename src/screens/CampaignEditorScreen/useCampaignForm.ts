@@ -17,8 +17,6 @@ export type SubmitAction = 'save' | 'publish';
 
 export interface CampaignFormState {
   form: FormikProps<CampaignValues>;
-  /** Undefined until the campaign exists on the server. */
-  campaign: Campaign | undefined;
   /** The action of the submission in progress. */
   pendingAction: SubmitAction | undefined;
   /** Set when the last submission saved the campaign and then failed to publish it. */
@@ -89,7 +87,6 @@ export function useCampaignForm(
 
   return {
     form,
-    campaign,
     pendingAction: form.isSubmitting ? action : undefined,
     publishError,
     submitForm,

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { BrandBalance } from '@/api/types';
 import { useCurrentUser } from '@/auth';
 import { type Metric, MetricsCard } from '@/components/MetricsCard';
-import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { useFormatters } from '@/i18n';
 import { isPositiveAmount } from '@/utils/money';
 
@@ -16,7 +15,7 @@ export function CommissionMetrics({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const userCurrency = useCurrentUser().currency ?? DEFAULT_CURRENCY;
+  const userCurrency = useCurrentUser().currency;
 
   const buildMetrics = (part: 'pending' | 'owed', label: string): Metric[] => {
     const metrics = (balances ?? [])

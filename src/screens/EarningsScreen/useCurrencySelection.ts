@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useCurrentUser } from '@/auth';
-import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { isPositiveAmount } from '@/utils/money';
 
 type CurrencyBalance = { currency: string; [part: string]: string };
@@ -19,8 +18,8 @@ function hasAmount(balance: CurrencyBalance): boolean {
 }
 
 /** Starts on the only currency with a balance, or else on the user's, and offers the others. */
-export function useCurrencySelection(balances: CurrencyBalance[] = []): CurrencySelection {
-  const userCurrency = useCurrentUser().currency ?? DEFAULT_CURRENCY;
+export function useCurrencySelection(balances: CurrencyBalance[]): CurrencySelection {
+  const userCurrency = useCurrentUser().currency;
   const [selectedCurrency, selectCurrency] = useState<string>();
 
   const heldCurrencies = balances.filter(hasAmount).map((balance) => balance.currency);

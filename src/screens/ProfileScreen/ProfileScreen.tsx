@@ -30,7 +30,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
       actions={<NotificationsButton />}
       header={
         <>
-          <SummaryCard title={displayName ?? email} message={email} />
+          <SummaryCard title={displayName} message={email} />
           <RoleSwitch />
         </>
       }
@@ -40,7 +40,7 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         <ListRow
           icon="account-edit-outline"
           title={t('profile.editProfile')}
-          subtitle={[country && getCountryName(country), currency].filter(Boolean).join(' · ')}
+          subtitle={`${getCountryName(country)} · ${currency}`}
           onPress={() => navigation.navigate('EditProfile')}
         />
         <ListRow

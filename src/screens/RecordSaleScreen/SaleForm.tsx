@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { FormikProvider, useFormik } from 'formik';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { usePreviewSaleMutation } from '@/api/conversions';
 import { showFormError } from '@/api/errorMessages';
@@ -40,7 +40,6 @@ export function SaleForm({ campaign }: { campaign: Campaign }): ReactElement {
         const isRetry =
           sale?.linkCode === preview.linkCode && sale.saleAmount === preview.saleAmount;
         setSale({ ...preview, requestId: isRetry ? sale.requestId : randomUUID() });
-        Keyboard.dismiss();
         sheet.open();
       } catch (error) {
         showFormError(error, values, helpers);
