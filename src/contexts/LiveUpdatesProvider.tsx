@@ -3,6 +3,7 @@ import { useEffect, useState, type PropsWithChildren, type ReactElement } from '
 
 import { openLiveConnection } from '@/api/liveConnection';
 import { createRefetchScheduler } from '@/api/refetchScheduler';
+import type { StreamTopic } from '@/api/topics';
 import type { StreamEvent } from '@/api/types';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -12,7 +13,7 @@ import { IsLiveContext } from './IsLiveContext';
 
 export const POLL_INTERVAL_MS = 10_000;
 
-const STREAM_TOPICS: Exclude<StreamEvent['topic'], 'resync'>[] = [
+const STREAM_TOPICS: StreamTopic[] = [
   'account',
   'campaigns',
   'conversions',

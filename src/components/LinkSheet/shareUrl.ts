@@ -5,11 +5,10 @@ export interface ShareOptions {
   productUrl?: string;
 }
 
-/** Adds the channel as `c` and the product page as `to` to a link's URL, which has no query. */
+/** Adds the channel as `c` and the product page as `to` to a link's URL. */
 export function buildShareUrl(linkUrl: string, { channel, productUrl }: ShareOptions): string {
-  const query = [channel && `c=${channel}`, productUrl && `to=${encodeURIComponent(productUrl)}`]
-    .filter(Boolean)
-    .join('&');
-
-  return query ? `${linkUrl}?${query}` : linkUrl;
+  const url = new URL(linkUrl);
+  if (channel) url.searchParams.set('c', channel);
+  if (productUrl) url.searchParams.set('to', productUrl);
+  return url.href;
 }

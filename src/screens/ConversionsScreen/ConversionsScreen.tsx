@@ -8,11 +8,10 @@ import { ConversionRow } from '@/components/ConversionRow';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
+import { useConversionStatusOptions } from '@/hooks/useConversionStatusOptions';
 import { useDownloadStatement } from '@/hooks/useDownloadStatement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { RootScreenProps } from '@/navigation/types';
-
-const STATUSES: ConversionStatus[] = ['pending', 'approved', 'paid', 'rejected'];
 
 function renderConversion(conversion: Conversion): ReactElement {
   return <ConversionRow conversion={conversion} showsCampaign />;
@@ -24,6 +23,7 @@ export function ConversionsScreen({
   route,
 }: RootScreenProps<'Conversions'>): ReactElement {
   const { t } = useTranslation();
+  const conversionStatusOptions = useConversionStatusOptions();
   const isOnline = useIsOnline();
   const { status, linkId } = route.params ?? {};
   const conversionsQuery = useOwnConversionsQuery({ status, linkId });
@@ -47,10 +47,7 @@ export function ConversionsScreen({
       header={
         <ChipGroup<ConversionStatus | undefined>
           label={t('conversions.filter')}
-          options={[
-            { value: undefined, label: t('common.all') },
-            ...STATUSES.map((value) => ({ value, label: t(`conversions.states.${value}`) })),
-          ]}
+          options={[{ value: undefined, label: t('common.all') }, ...conversionStatusOptions]}
           value={status}
           onChange={selectStatus}
         />

@@ -7,15 +7,13 @@ import type { StatementKind } from '@/api/types';
 import { ChipGroup } from '@/components/ChipGroup';
 import { HeaderFigure } from '@/components/HeaderFigure';
 import { ListScreen, type ListScreenProps } from '@/components/ListScreen';
-import { MetricsCard } from '@/components/MetricsCard';
+import { MetricsCard, MISSING_VALUE } from '@/components/MetricsCard';
 import { NotificationsButton } from '@/components/NotificationsButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatters } from '@/i18n';
 
 import { HistoryHeader } from './HistoryHeader';
 import type { CurrencySelection } from './useCurrencySelection';
-
-const UNAVAILABLE_VALUE = '–';
 
 interface BalancePart {
   label: string;
@@ -72,7 +70,7 @@ export function BalanceLayout<Item>({
     value: string | undefined;
   } {
     if (hasBalances) return { label, value: formatMoney(amount, currency) };
-    return { label, value: isOnline && balancesQuery.isPending ? undefined : UNAVAILABLE_VALUE };
+    return { label, value: isOnline && balancesQuery.isPending ? undefined : MISSING_VALUE };
   }
 
   return (

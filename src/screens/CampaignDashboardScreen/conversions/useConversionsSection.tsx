@@ -6,16 +6,16 @@ import type { Conversion, ConversionStatus } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SelectButton } from '@/components/SelectButton';
+import { useConversionStatusOptions } from '@/hooks/useConversionStatusOptions';
 
 import type { SectionContext, SectionList } from '../sections';
-
-const STATUSES: ConversionStatus[] = ['pending', 'approved', 'paid', 'rejected'];
 
 export function useConversionsSection(
   { campaignId, section }: SectionContext,
   renderConversion: (conversion: Conversion) => ReactElement,
 ): SectionList<Conversion> {
   const { t } = useTranslation();
+  const conversionStatusOptions = useConversionStatusOptions();
   const [status, setStatus] = useState<ConversionStatus>();
   const query = useCampaignConversionsQuery(campaignId, status, {
     enabled: section === 'conversions',
@@ -23,7 +23,7 @@ export function useConversionsSection(
 
   const statusOptions = [
     { value: undefined, label: t('dashboard.conversions.anyStatus') },
-    ...STATUSES.map((value) => ({ value, label: t(`conversions.states.${value}`) })),
+    ...conversionStatusOptions,
   ];
 
   return {
