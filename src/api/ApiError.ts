@@ -28,3 +28,8 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** True when no response arrived, so that the same request may succeed if it is sent again. */
+export function isConnectionError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind !== 'refusal';
+}

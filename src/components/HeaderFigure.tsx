@@ -11,7 +11,7 @@ import { Text } from './Text';
 
 interface HeaderFigureProps {
   label?: string;
-  /** Formatted text; a skeleton stands in while it is undefined. */
+  /** Formatted text; a skeleton is shown while it is undefined. */
   value: string | undefined;
   /** Small text after the figure, such as "of sale". */
   suffix?: string;

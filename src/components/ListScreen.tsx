@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { defineStyles, radii, spacing, useStyles } from '@/themes';
 
 import { Banner } from './Banner';
@@ -14,7 +15,6 @@ import { QueryContent } from './QueryContent';
 import { RowGroupItem } from './RowGroupItem';
 import { ScreenFrame, type ScreenProps } from './ScreenFrame';
 import { SurfaceContext } from './SurfaceContext';
-import { useRefreshControl } from './useRefreshControl';
 
 /** The part of a `ListQuery` that the list reads. */
 interface PaginatedQuery<Item> {

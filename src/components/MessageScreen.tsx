@@ -7,7 +7,7 @@ import { spacing } from '@/themes';
 
 import { ScreenBackground } from './ScreenBackground';
 
-/** Centres `children` on a screen that stands in for the navigator, and so ends the splash. */
+/** Centres `children` on a screen that replaces the navigator, and hides the splash screen. */
 export function MessageScreen({ children }: PropsWithChildren): ReactElement {
   useEffect(() => {
     SplashScreen.hide();

@@ -15,7 +15,7 @@ export const MISSING_VALUE = '–';
 
 export interface Metric {
   label: string;
-  /** Formatted text; a dash stands in while it is undefined. */
+  /** Formatted text; a dash is shown while it is undefined. */
   value: string | undefined;
 }
 

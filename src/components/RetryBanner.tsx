@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@/api/ApiError';
+import { isConnectionError } from '@/api/ApiError';
 import { getErrorMessage } from '@/api/errorMessages';
 
 import { Banner } from './Banner';
@@ -9,11 +9,6 @@ import { Banner } from './Banner';
 interface RetryBannerProps {
   error: unknown;
   onRetry: () => void;
-}
-
-/** True when no answer arrived, so that the same request may succeed if it is sent again. */
-export function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && error.kind !== 'refusal';
 }
 
 /** Offers Retry for a connection error, and renders nothing for any other `error`. */

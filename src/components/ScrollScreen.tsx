@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+
 import { ContentPanel } from './ContentPanel';
 import { ContentPanelEnd } from './ContentPanelEnd';
 import { ScreenFrame, type ScreenProps } from './ScreenFrame';
-import { useRefreshControl } from './useRefreshControl';
 
 interface ScrollScreenProps extends ScreenProps {
   /** Enables pull to refresh; the spinner shows until the returned promise settles. */

@@ -74,7 +74,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
             )}
           </QueryContent>
         }
-        // Without statistics, their error or offline state speaks for the whole screen.
+        // Without statistics, their error or offline state applies to the whole screen.
         isListHidden={!statsQuery.data}
         query={conversionsQuery}
         onRefresh={refetchSummary}

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isConnectionError } from '@/api/ApiError';
 import { useVerifyCodeMutation } from '@/api/auth';
 import { getErrorMessage, showErrorToast } from '@/api/errorMessages';
 import { useSignIn } from '@/auth';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/FormScreen';
-import { isConnectionError, RetryBanner } from '@/components/RetryBanner';
+import { RetryBanner } from '@/components/RetryBanner';
 import { StepHeading } from '@/components/StepHeading';
 import { Text } from '@/components/Text';
 import type { RootScreenProps } from '@/navigation/types';

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
-import { ApiError } from '@/api/ApiError';
+import { ApiError, isConnectionError } from '@/api/ApiError';
 import { usePasskeySignInMutation, useRequestCodeMutation } from '@/api/auth';
 import { useConfigQuery } from '@/api/config';
 import { getErrorMessage, showFormError } from '@/api/errorMessages';
 import { useSignIn } from '@/auth';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { isConnectionError, RetryBanner } from '@/components/RetryBanner';
+import { RetryBanner } from '@/components/RetryBanner';
 import { TextField } from '@/components/TextField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services';

@@ -23,7 +23,7 @@ export function WithdrawSheet({ isOpen, onClose, amounts }: WithdrawSheetProps):
   const { formatMoney, formatMoneyList } = useFormatters();
   const mutation = useCreateWithdrawalsMutation();
 
-  async function withdraw(): Promise<void> {
+  async function requestWithdrawal(): Promise<void> {
     try {
       const { items } = await mutation.mutateAsync();
       playSuccessHaptic();
@@ -44,7 +44,7 @@ export function WithdrawSheet({ isOpen, onClose, amounts }: WithdrawSheetProps):
       confirmLabel={t('earnings.withdraw')}
       requiresConnection
       isLoading={mutation.isPending}
-      onConfirm={withdraw}
+      onConfirm={requestWithdrawal}
     >
       <MetricsCard
         metrics={amounts.map(({ amount, currency }) => ({

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTheme } from '@/themes';
+
+import { useIsOnline } from './useIsOnline';
 
 /** Pull to refresh. Its spinner follows the user's pull only, never a background refetch. */
 export function useRefreshControl(
