@@ -1,16 +1,10 @@
 import { useApiClient } from './ApiClientContext';
 import { useListQuery, type ListQuery } from './pagination';
 import type { QueryTopic } from './topics';
-import type {
-  Conversion,
-  ConversionStatus,
-  PreviewSaleRequest,
-  RecordSaleRequest,
-  SalePreview,
-} from './types';
+import type { Conversion, ConversionStatus } from './types';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 
-const BRAND_CONVERSION_TOPICS: QueryTopic[] = ['conversions', 'campaigns', 'funding'];
+export const BRAND_CONVERSION_TOPICS: QueryTopic[] = ['conversions', 'campaigns', 'funding'];
 
 /** Lists the conversions credited to the signed-in promoter. */
 export function useOwnConversionsQuery(
@@ -52,25 +46,6 @@ export function useRejectConversionMutation(): ApiMutation<
   return useApiMutation({
     sendRequest: (client, { id, reason }) =>
       client.post('/conversions/{id}/reject', { path: { id }, body: { reason } }),
-    invalidatedTopics: BRAND_CONVERSION_TOPICS,
-  });
-}
-
-export function usePreviewSaleMutation(
-  campaignId: string,
-): ApiMutation<SalePreview, PreviewSaleRequest> {
-  return useApiMutation({
-    sendRequest: (client, body) =>
-      client.post('/campaigns/{id}/sales/preview', { path: { id: campaignId }, body }),
-  });
-}
-
-export function useRecordSaleMutation(
-  campaignId: string,
-): ApiMutation<Conversion, RecordSaleRequest> {
-  return useApiMutation({
-    sendRequest: (client, body) =>
-      client.post('/campaigns/{id}/sales', { path: { id: campaignId }, body }),
     invalidatedTopics: BRAND_CONVERSION_TOPICS,
   });
 }

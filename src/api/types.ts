@@ -47,7 +47,6 @@ export type CreateFundingRequest = Schemas['CreateFundingRequest'];
 export type CreateStatementRequest = Schemas['CreateStatementRequest'];
 export type MarkReadRequest = Schemas['MarkReadRequest'];
 export type PreviewSaleRequest = Schemas['PreviewSaleRequest'];
-export type RecordSaleRequest = Schemas['RecordSaleRequest'];
 export type RequestCodeRequest = Schemas['RequestCodeRequest'];
 export type SetPayoutEmailRequest = Schemas['SetPayoutEmailRequest'];
 export type UpdateBrandRequest = Schemas['UpdateBrandRequest'];

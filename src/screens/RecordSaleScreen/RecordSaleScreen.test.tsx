@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { CreateCampaignRequest } from '@/api/types';
-import { createOwnedReferral, enterText, pressButton, renderApp } from '@test/app';
+import { createOwnedReferral, enterText, pressButton, renderApp, waitUntilCached } from '@test/app';
 
 async function openRecordSale(fields?: Partial<CreateCampaignRequest>) {
   const fixture = await createOwnedReferral('sale', { acceptsLinkCodes: true, ...fields });
@@ -64,25 +64,46 @@ test('a double tap on Confirm records one sale', async () => {
   expect(server.state.conversions).toHaveLength(1);
 });
 
-test('reviewing and confirming again after a lost response records one sale', async () => {
-  const { server, owner, campaign, link } = await openRecordSale();
-  const restoreRoute = server.overrideRoute('POST /campaigns/{id}/sales', async (request) => {
-    await owner.api.post('/campaigns/{id}/sales', {
-      path: { id: campaign.id },
-      body: await request.json(),
+describe('after a sale whose response was lost', () => {
+  async function recordSaleWithoutResponse() {
+    const fixture = await createOwnedReferral('sale', { acceptsLinkCodes: true });
+    const { server, owner, campaign, link } = fixture;
+    const app = await renderApp(fixture);
+    const restoreRoute = server.overrideRoute('POST /campaigns/{id}/sales', async (request) => {
+      await owner.api.post('/campaigns/{id}/sales', {
+        path: { id: campaign.id },
+        body: await request.json(),
+      });
+      throw new TypeError('fetch failed');
     });
-    throw new TypeError('fetch failed');
+    await reviewSale(link.code);
+    await pressButton('Confirm sale');
+    await screen.findByText(/Confirming again is safe/);
+    restoreRoute();
+    return { ...fixture, app };
+  }
+
+  test('reviewing and confirming again records one sale', async () => {
+    const { server } = await recordSaleWithoutResponse();
+
+    await pressButton('Cancel');
+    await pressButton('Review sale');
+    await confirmSale();
+
+    expect(server.state.conversions).toHaveLength(1);
   });
-  await reviewSale(link.code);
-  await pressButton('Confirm sale');
-  await screen.findByText(/Confirming again is safe/);
-  restoreRoute();
 
-  await pressButton('Cancel');
-  await pressButton('Review sale');
-  await confirmSale();
+  test('entering it again after a restart records one sale', async () => {
+    const fixture = await recordSaleWithoutResponse();
+    await waitUntilCached('saleRequestId');
+    fixture.app.unmount();
+    await renderApp(fixture);
 
-  expect(server.state.conversions).toHaveLength(1);
+    await reviewSale(fixture.link.code);
+    await confirmSale();
+
+    expect(fixture.server.state.conversions).toHaveLength(1);
+  });
 });
 
 test('the next sale is recorded even with the same code and amount', async () => {

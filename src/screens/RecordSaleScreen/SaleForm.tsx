@@ -1,12 +1,11 @@
-import { randomUUID } from 'expo-crypto';
 import { FormikProvider, useFormik } from 'formik';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { usePreviewSaleMutation } from '@/api/conversions';
 import { showFormError } from '@/api/errorMessages';
-import type { Campaign } from '@/api/types';
+import { usePreviewSaleMutation } from '@/api/sales';
+import type { Campaign, SalePreview } from '@/api/types';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/FormScreen';
 import { TextField } from '@/components/TextField';
@@ -17,7 +16,7 @@ import { playSuccessHaptic } from '@/utils/haptics';
 
 import { CodeScanner } from './CodeScanner';
 import { createSaleSchema } from './saleSchema';
-import { type PreviewedSale, SaleSheets } from './SaleSheets';
+import { SaleSheets } from './SaleSheets';
 import { ScannerNotice } from './ScannerNotice';
 
 export function SaleForm({ campaign }: { campaign: Campaign }): ReactElement {
@@ -26,7 +25,7 @@ export function SaleForm({ campaign }: { campaign: Campaign }): ReactElement {
   const amountRef = useRef<TextInput>(null);
   const previewMutation = usePreviewSaleMutation(campaign.id);
   const sheet = useDisclosure();
-  const [sale, setSale] = useState<PreviewedSale>();
+  const [sale, setSale] = useState<SalePreview>();
   const [isScanned, setIsScanned] = useState(false);
   const schema = createSaleSchema(campaign);
 
@@ -35,11 +34,7 @@ export function SaleForm({ campaign }: { campaign: Campaign }): ReactElement {
     validationSchema: schema,
     onSubmit: async (values, helpers) => {
       try {
-        const preview = await previewMutation.mutateAsync(schema.cast(values));
-        // An unconfirmed attempt may have been recorded, so the same sale keeps its requestId.
-        const isRetry =
-          sale?.linkCode === preview.linkCode && sale.saleAmount === preview.saleAmount;
-        setSale({ ...preview, requestId: isRetry ? sale.requestId : randomUUID() });
+        setSale(await previewMutation.mutateAsync(schema.cast(values)));
         sheet.open();
       } catch (error) {
         showFormError(error, values, helpers);

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useRecordSaleMutation } from '@/api/conversions';
+import { useRecordSaleMutation } from '@/api/sales';
 import type { Conversion, SalePreview } from '@/api/types';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
@@ -14,14 +14,9 @@ import { playSuccessHaptic } from '@/utils/haptics';
 
 import { SaleSummary } from './SaleSummary';
 
-export interface PreviewedSale extends SalePreview {
-  /** The idempotency key of every attempt to record this sale. */
-  requestId: string;
-}
-
 interface SaleSheetsProps {
   campaignId: string;
-  sale: PreviewedSale | undefined;
+  sale: SalePreview | undefined;
   isOpen: boolean;
   onClose: () => void;
   onRecorded: () => void;
@@ -52,12 +47,6 @@ export function SaleSheets({
     onRecorded();
   };
 
-  const recordSale = ({ requestId, linkCode, saleAmount }: PreviewedSale): void => {
-    // Unlike mutate's callbacks, the promise also settles after the sheet was dismissed.
-    // A failure is shown through mutation.error.
-    mutation.mutateAsync({ requestId, linkCode, saleAmount }).then(showResult, () => undefined);
-  };
-
   return (
     <>
       <ConfirmSheet
@@ -71,7 +60,7 @@ export function SaleSheets({
         requiresConnection
         isLoading={mutation.isPending}
         error={mutation.error}
-        onConfirm={() => sale && recordSale(sale)}
+        onConfirm={() => sale && mutation.mutate(sale, { onSuccess: showResult })}
       >
         {sale ? <SaleSummary sale={sale} /> : null}
       </ConfirmSheet>
