@@ -134,3 +134,14 @@ test('a campaign without link codes offers the editor instead of the form', asyn
 
   expect(await screen.findByLabelText('Sales by code')).toBeOnTheScreen();
 });
+
+test('a recorded sale stays on screen when the campaign is then paused', async () => {
+  const { owner, campaign, link } = await openRecordSale();
+  await reviewSale(link.code);
+  await confirmSale();
+
+  await owner.api.post('/campaigns/{id}/pause', { path: { id: campaign.id } });
+  await waitUntilCached('"status":"paused"');
+
+  expect(screen.getByText('Sale recorded')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCampaignQuery } from '@/api/campaigns';
@@ -18,9 +18,12 @@ export function RecordSaleScreen({
   const { campaignId } = route.params;
   const campaignQuery = useCampaignQuery(campaignId);
   const campaign = campaignQuery.data;
+  // An open form stays when its own sale reaches the budget cap, so that it can show the result.
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  if (!isFormOpen && campaign && canRecordSale(campaign)) setIsFormOpen(true);
 
   if (!campaign) return <PendingScreen title={t('recordSale.title')} query={campaignQuery} />;
-  if (canRecordSale(campaign)) return <SaleForm key={campaignId} campaign={campaign} />;
+  if (isFormOpen) return <SaleForm key={campaignId} campaign={campaign} />;
 
   return (
     <ScrollScreen title={t('recordSale.title')} subtitle={campaign.title}>
