@@ -7,6 +7,10 @@ import { createUrlSchema } from '@/utils/validation';
 /** A longer `to` parameter makes the QR code too dense to scan. */
 const MAX_ENCODED_LENGTH = 800;
 
+function removeWww(host: string): string {
+  return host.replace(/^www\./, '');
+}
+
 export function createProductLinkSchema(
   destinationHost: string,
   t: TFunction,
@@ -17,9 +21,11 @@ export function createProductLinkSchema(
       // createUrlSchema reports a missing or malformed URL.
       if (!url) return true;
 
-      if (new URL(url).host !== destinationHost) {
+      const { host } = new URL(url);
+      if (host !== destinationHost) {
+        const cause = removeWww(host) === removeWww(destinationHost) ? 'otherWww' : 'otherHost';
         return createError({
-          message: t('linkSheet.product.otherHost', { host: destinationHost }),
+          message: t(`linkSheet.product.${cause}`, { host: destinationHost }),
         });
       }
       if (encodeURIComponent(url).length > MAX_ENCODED_LENGTH) {
