@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/themes';
 
-/** Two buttons side by side, or one above the other when their labels do not fit. */
+/** Two buttons side by side, or the second above the first when their labels do not fit. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.row}>
@@ -15,6 +15,6 @@ export function ButtonRow({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
 });

@@ -1,16 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Campaign } from '@/api/types';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { useFormatters } from '@/i18n';
 import type { CommissionTerms } from '@/i18n/commissionFormatters';
-import { spacing } from '@/themes';
+import { sizes, spacing, useTheme } from '@/themes';
+import { estimateFigureWidth, estimateTextWidth } from '@/utils/textWidth';
 
 import { CampaignBadges, type CampaignBadgeFields } from './CampaignBadges';
 import { type BrandIdentity, CampaignHeading } from './CampaignHeading';
 import { Card } from './Card';
 import { Text } from './Text';
+
+const MIN_TITLE_WIDTH = 132;
+/** The card's padding, the logo, and the gaps on both sides of the title. */
+const NON_TEXT_WIDTH = 2 * spacing.card + sizes.logo + spacing.md + spacing.sm;
 
 /** The fields that the card reads, so that the editor can preview an unsaved campaign. */
 export type CampaignCardFields = Pick<Campaign, 'title' | 'category'> &
@@ -27,21 +33,32 @@ interface CampaignCardProps {
 export function CampaignCard({ campaign, onPress, children }: CampaignCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatCommissionValue, formatCommissionUnit } = useFormatters();
+  const { typography } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const availableWidth = useContentWidth() - NON_TEXT_WIDTH;
+
+  const value = formatCommissionValue(campaign);
+  const unit = formatCommissionUnit(campaign);
+  const commissionWidth = Math.max(
+    estimateFigureWidth(value) * typography.figureSmall.fontSize,
+    estimateTextWidth(unit) * typography.caption.fontSize,
+  );
+  const isStacked = (MIN_TITLE_WIDTH + commissionWidth) * fontScale > availableWidth;
 
   return (
     <Card onPress={onPress}>
-      <View style={styles.summary}>
-        <View style={styles.heading}>
+      <View style={[styles.summary, !isStacked && styles.columns]}>
+        <View style={!isStacked && styles.headingColumn}>
           <CampaignHeading
             brand={campaign.brand}
             title={campaign.title}
             detail={t(`categories.singular.${campaign.category}`)}
           />
         </View>
-        <View style={styles.commission}>
-          <Text variant="figureSmall">{formatCommissionValue(campaign)}</Text>
+        <View style={isStacked ? styles.commissionLine : styles.commissionColumn}>
+          <Text variant="figureSmall">{value}</Text>
           <Text variant="caption" color="onSurfaceVariant">
-            {formatCommissionUnit(campaign)}
+            {unit}
           </Text>
         </View>
       </View>
@@ -51,8 +68,14 @@ export function CampaignCard({ campaign, onPress, children }: CampaignCardProps)
 }
 
 const styles = StyleSheet.create({
-  // A wide commission moves to its own line instead of squeezing the title.
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  commission: { alignItems: 'flex-end', marginLeft: 'auto' },
+  summary: { gap: spacing.sm },
+  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  headingColumn: { flex: 1 },
+  commissionColumn: { alignItems: 'flex-end' },
+  commissionLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 });

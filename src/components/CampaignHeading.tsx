@@ -37,15 +37,24 @@ export function CampaignHeading({
         >
           {title}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
-          {`${brand.name} · ${detail}`}
-        </Text>
+        <View style={styles.caption}>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.name}>
+            {brand.name}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.detail}>
+            {`\u00a0· ${detail}`}
+          </Text>
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  titles: { flex: 1 },
+  heading: { flexDirection: 'row', gap: spacing.md },
+  titles: { flex: 1, justifyContent: 'center' },
+  // A long name is truncated first, so that the detail stays readable.
+  caption: { flexDirection: 'row' },
+  name: { flexShrink: 1 },
+  detail: { flexShrink: 0, maxWidth: '100%' },
 });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { spacing, useTheme } from '@/themes';
+import { estimateTextWidth } from '@/utils/textWidth';
 
 const HEIGHT = 26;
-const FULL_WIDTH_CHARACTER = /[\u3000-\u9fff\uff00-\uffef]/g;
 
 interface ChartTooltipProps {
   text: string;
@@ -18,8 +18,7 @@ export function ChartTooltip({ text, point, chartWidth }: ChartTooltipProps): Re
   const { fontFamily, fontSize } = typography.badge;
 
   // SVG text cannot be measured before it is drawn.
-  const fullWidthCount = text.match(FULL_WIDTH_CHARACTER)?.length ?? 0;
-  const width = (text.length + fullWidthCount) * fontSize * 0.5 + 2 * spacing.md;
+  const width = estimateTextWidth(text) * fontSize + 2 * spacing.md;
   const x = Math.max(spacing.md, Math.min(point.x - width / 2, chartWidth - width - spacing.xs));
   const y = Math.max(0, point.y - HEIGHT - spacing.md);
 

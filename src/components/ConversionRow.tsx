@@ -77,6 +77,7 @@ export function ConversionRow({
         icon={icon}
         tone={tone}
         title={subject || stateLabel}
+        maxTitleLines={showsCampaign ? 2 : undefined}
         details={[...detailLines, getCancellationReason(conversion, t)]}
         trailing={
           <MoneyText

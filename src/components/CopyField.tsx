@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { spacing } from '@/themes';
 import { copyToClipboard } from '@/utils/clipboard';
@@ -31,11 +32,20 @@ export function CopyField({
   const { t } = useTranslation();
   const [isMasked, setIsMasked] = useState(isSecret);
 
+  const text = (
+    <Text variant={variant} selectable={!isMasked} style={styles.value}>
+      {isMasked ? MASKED_VALUE : value}
+    </Text>
+  );
+
   return (
     <FieldFrame label={label} hint={hint}>
-      <Text variant={variant} selectable={!isMasked} style={styles.value}>
-        {isMasked ? MASKED_VALUE : value}
-      </Text>
+      {/* The lines of a snippet scroll, because wrapping would hide where each ends. */}
+      {value.includes('\n') ? (
+        <ScrollView horizontal>{text}</ScrollView>
+      ) : (
+        <View style={styles.fill}>{text}</View>
+      )}
       <View style={styles.actions}>
         {isSecret ? (
           <IconButton
@@ -57,7 +67,8 @@ export function CopyField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
+  fill: { flex: 1, minWidth: 0 },
+  value: { paddingVertical: spacing.md },
   actions: {
     flexDirection: 'row',
     alignSelf: 'flex-start',

@@ -18,6 +18,7 @@ export interface RowAppearance {
 
 interface DetailRowProps extends RowAppearance {
   title: string;
+  maxTitleLines?: number;
   /** An amount or a badge. */
   trailing: ReactNode;
   /** Caption lines under the title; empty ones are omitted. */
@@ -30,6 +31,7 @@ export function DetailRow({
   icon,
   tone,
   title,
+  maxTitleLines,
   trailing,
   details,
   onPress,
@@ -37,10 +39,14 @@ export function DetailRow({
   const { fontScale } = useWindowDimensions();
   const content = (
     <>
-      <IconCircle icon={icon} tone={tone} />
+      <View style={styles.icon}>
+        <IconCircle icon={icon} tone={tone} />
+      </View>
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <Text variant="row">{title}</Text>
+          <Text variant="row" numberOfLines={maxTitleLines}>
+            {title}
+          </Text>
           {details.filter(Boolean).map((line, index) => (
             <Text key={index} variant="caption" color="onSurfaceVariant">
               {line}
@@ -71,6 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.md,
   },
+  // Stays beside the title in a row of many lines.
+  icon: { alignSelf: 'flex-start', marginVertical: 2 },
   body: {
     flex: 1,
     flexDirection: 'row',

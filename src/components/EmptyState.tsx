@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { defineStyles, radii, spacing, type Tone, useStyles } from '@/themes';
 
@@ -9,6 +9,9 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { MetricsSurface } from './MetricsSurface';
 import { Text } from './Text';
+
+/** Under this window height, the illustration would push the action off the screen. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,26 +23,31 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <MetricsSurface style={styles.backCard}>
-          <View style={[styles.line, styles.backLine]} />
-        </MetricsSurface>
-        <Card style={styles.frontCard}>
-          <IconCircle icon={icon} tone={tone} size={40} />
-          <View style={styles.lines}>
-            <View style={styles.line} />
-            <View style={[styles.line, styles.shortLine]} />
-          </View>
-        </Card>
-      </View>
+      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
+        <IconCircle icon={icon} tone={tone} size={56} />
+      ) : (
+        <View aria-hidden style={styles.illustration}>
+          <MetricsSurface style={styles.backCard}>
+            <View style={[styles.line, styles.backLine]} />
+          </MetricsSurface>
+          <Card style={styles.frontCard}>
+            <IconCircle icon={icon} tone={tone} size={40} />
+            <View style={styles.lines}>
+              <View style={styles.line} />
+              <View style={[styles.line, styles.shortLine]} />
+            </View>
+          </Card>
+        </View>
+      )}
       <Text variant="section" align="center">
         {title}
       </Text>
       {message ? (
-        <Text color="onSurfaceVariant" align="center">
+        <Text color="onSurfaceVariant" align="center" style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -52,7 +60,6 @@ const createStyles = defineStyles(({ colors }) => ({
   container: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xxl,
   },
   illustration: { width: 188, height: 112, marginBottom: spacing.lg },
@@ -72,5 +79,6 @@ const createStyles = defineStyles(({ colors }) => ({
   line: { height: 8, borderRadius: radii.round, backgroundColor: colors.outline },
   shortLine: { width: '60%' },
   backLine: { width: '55%', backgroundColor: colors.metricsCardDivider },
+  message: { maxWidth: 300 },
   action: { marginTop: spacing.sm, maxWidth: '100%' },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { spacing, useTheme } from '@/themes';
-import { estimateFigureWidth } from '@/utils/figureWidth';
+import { estimateFigureWidth } from '@/utils/textWidth';
 
 import { AnimatedValue } from './AnimatedValue';
 import { Skeleton } from './Skeleton';

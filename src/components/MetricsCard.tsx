@@ -3,14 +3,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { defineStyles, spacing, useStyles } from '@/themes';
-import { estimateFigureWidth } from '@/utils/figureWidth';
+import { estimateFigureWidth, estimateTextWidth } from '@/utils/textWidth';
 
 import { AnimatedValue } from './AnimatedValue';
 import { MetricsSurface } from './MetricsSurface';
 import { Text } from './Text';
 
 const COLUMN_FONT_SIZES = [18, 16, 14];
-const LABEL_CHARACTER_WIDTH = 6.6;
+const LABEL_FONT_SIZE = 13;
+/** A wider label wraps. */
+const MAX_LABEL_WIDTH = 104;
 export const MISSING_VALUE = '–';
 
 export interface Metric {
@@ -56,11 +58,11 @@ export function MetricsCard({ metrics }: MetricsCardProps): ReactElement {
   );
 }
 
-/** Each column needs the width of its figure, or of its label's longest word if that is wider. */
+/** Each column needs the width of its figure, or of its label if that is wider. */
 function estimateColumnsWidth(metrics: readonly Metric[], fontSize: number): number {
   return metrics.reduce((total, { label, value = MISSING_VALUE }) => {
-    const wordWidths = label.split(' ').map((word) => word.length * LABEL_CHARACTER_WIDTH);
-    return total + Math.max(estimateFigureWidth(value) * fontSize, ...wordWidths);
+    const labelWidth = Math.min(estimateTextWidth(label) * LABEL_FONT_SIZE, MAX_LABEL_WIDTH);
+    return total + Math.max(estimateFigureWidth(value) * fontSize, labelWidth);
   }, 0);
 }
 

@@ -16,7 +16,7 @@ const LIGHT_GLOWS: Glow[] = [
   { color: 'secondaryGlow', opacity: 0.45, center: [1, 0.2], radii: [0.85, 0.34] },
   { color: 'secondaryGlow', opacity: 0.4, center: [0, 0.56], radii: [0.95, 0.36] },
   { color: 'secondaryGlow', opacity: 0.4, center: [1, 0.94], radii: [0.8, 0.32] },
-  { color: 'primaryGlow', opacity: 1, center: [0.08, 0.02], radii: [0.8, 0.34] },
+  { color: 'primaryGlow', opacity: 1, center: [0.04, 0], radii: [0.75, 0.18] },
 ];
 
 const DARK_GLOWS: Glow[] = [

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-import { defineStyles, spacing, useStyles } from '@/themes';
+import { defineStyles, radii, spacing, useStyles } from '@/themes';
 
 import { Banner } from './Banner';
 import { ScreenBackground } from './ScreenBackground';
@@ -68,7 +68,9 @@ export function ScreenFrame({
         )}
         {goBack ? <ScreenHeader {...headerProps} onBack={goBack} /> : null}
       </View>
-      {children(scrollingHeader, footer ? (footerSize?.height ?? 0) : 0)}
+      <View style={styles.viewport}>
+        {children(scrollingHeader, footer ? (footerSize?.height ?? 0) : 0)}
+      </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <SurfaceFade />
@@ -86,6 +88,13 @@ export function ScreenFrame({
 
 const createStyles = defineStyles(({ colors }) => ({
   fixedHeader: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  // Keeps the panel's corners round once it has scrolled up to the fixed header.
+  viewport: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
   scrollingHeader: {
     gap: spacing.card,
     paddingTop: spacing.xs,

@@ -3,20 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/themes';
 
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
 interface SectionHeaderProps {
   title: string;
+  /** A text button at the end of the line. Pass `trailing` for anything else. */
+  action?: ButtonProps;
   trailing?: ReactNode;
 }
 
-export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactElement {
+export function SectionHeader({ title, action, trailing }: SectionHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text variant="section" role="heading" style={styles.title}>
         {title}
       </Text>
-      {trailing}
+      {action ? (
+        <Button variant="text" size="compact" style={styles.action} {...action} />
+      ) : (
+        trailing
+      )}
     </View>
   );
 }
@@ -31,4 +38,6 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   title: { flexShrink: 1 },
+  // Aligns the label with the screen margin and the title, and keeps the full touch target.
+  action: { marginHorizontal: -spacing.xl, marginVertical: -spacing.sm },
 });

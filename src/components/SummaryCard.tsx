@@ -5,7 +5,7 @@ import { defineStyles, radii, spacing, useStyles } from '@/themes';
 
 import { Icon, type IconName } from './Icon';
 import { MetricsSurface } from './MetricsSurface';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 const AVATAR_SIZE = 52;
 
@@ -33,15 +33,26 @@ export function SummaryCard({ icon, title, message }: SummaryCardProps): ReactEl
         )}
       </View>
       <View style={styles.body}>
-        <Text variant={icon ? 'row' : 'section'} color="onMetricsCard">
+        <Text variant={icon ? 'row' : 'section'} color="onMetricsCard" {...getWrapProps(title)}>
           {title}
         </Text>
-        <Text variant="caption" color="onMetricsCardVariant">
+        <Text variant="caption" color="onMetricsCardVariant" {...getWrapProps(message)}>
           {message}
         </Text>
       </View>
     </MetricsSurface>
   );
+}
+
+/** An email address has no break opportunity, so it shrinks instead of wrapping inside a word. */
+function getWrapProps(text: string): TextProps | undefined {
+  if (!/^\S+@\S+$/.test(text)) return undefined;
+  return {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    minimumFontScale: 0.7,
+    ellipsizeMode: 'middle',
+  };
 }
 
 const createStyles = defineStyles(({ colors }) => ({

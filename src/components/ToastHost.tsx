@@ -46,7 +46,7 @@ function ToastCard({
       <View style={styles.texts}>
         <Text variant="bodyStrong">{text1}</Text>
         {text2 ? (
-          <Text variant="caption" color="onSurfaceVariant">
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
             {text2}
           </Text>
         ) : null}
@@ -61,7 +61,8 @@ const createStyles = defineStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     maxWidth: '90%',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
     paddingRight: spacing.xl,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -8,8 +8,12 @@ import { MISSING_VALUE } from '@/components/MetricsCard';
 import { MoneyText } from '@/components/MoneyText';
 import { Text } from '@/components/Text';
 import { TrafficMetrics } from '@/components/TrafficMetrics';
+import { useContentWidth } from '@/hooks/useContentWidth';
 import { useFormatters } from '@/i18n';
-import { spacing } from '@/themes';
+import { spacing, useTheme } from '@/themes';
+import { estimateFigureWidth } from '@/utils/textWidth';
+
+const MIN_PAID_COLUMN_WIDTH = 80;
 
 interface DashboardTotalsProps {
   stats: CampaignStats | undefined;
@@ -20,6 +24,8 @@ export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): Rea
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const owed = stats ? formatMoney(stats.totals.commissionOwed, stats.currency) : MISSING_VALUE;
+  const owedWidth = estimateFigureWidth(owed) * useTheme().typography.figure.fontSize;
+  const isPaidBelow = useContentWidth() - owedWidth < MIN_PAID_COLUMN_WIDTH;
 
   return (
     <>
@@ -28,7 +34,7 @@ export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): Rea
         value={isLoading ? undefined : owed}
         trailing={
           stats && (
-            <View accessible style={styles.paid}>
+            <View accessible style={isPaidBelow ? styles.paidLine : styles.paidColumn}>
               <Text variant="caption" color="onSurfaceVariant">
                 {t('components.metrics.paid')}
               </Text>
@@ -43,5 +49,12 @@ export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): Rea
 }
 
 const styles = StyleSheet.create({
-  paid: { alignItems: 'flex-end', marginLeft: 'auto', marginBottom: spacing.xs },
+  paidLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  paidColumn: { alignItems: 'flex-end', marginLeft: 'auto', marginBottom: spacing.xs },
 });

@@ -18,7 +18,7 @@ interface NumberInputOptions {
   /** Values that one tap applies. */
   presets: readonly string[];
   formatValue: (value: string) => string;
-  inputProps: Pick<TextFieldProps, 'label' | 'inputMode' | 'suffix'>;
+  inputProps: Pick<TextFieldProps, 'label' | 'inputMode' | 'placeholder' | 'suffix'>;
 }
 
 interface NumberRowProps extends NumberInputOptions {

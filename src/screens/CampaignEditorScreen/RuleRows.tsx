@@ -109,7 +109,12 @@ function BudgetCapRow({ currency }: { currency: string }): ReactElement {
       schema={createAmountSchema(currency).optional()}
       presets={['']}
       formatValue={formatCap}
-      inputProps={{ label: t('common.amount'), inputMode: 'decimal', suffix: currency }}
+      inputProps={{
+        label: t('common.amount'),
+        inputMode: 'decimal',
+        placeholder: '0',
+        suffix: currency,
+      }}
     />
   );
 }

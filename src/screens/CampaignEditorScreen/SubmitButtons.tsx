@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { CampaignStatus } from '@/api/types';
 import { Button, type ButtonProps } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { Text } from '@/components/Text';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { SubmitAction } from './useCampaignForm';
 
@@ -19,25 +21,32 @@ export function SubmitButtons({
   onSubmit,
 }: SubmitButtonsProps): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const canPublish = status !== 'active';
 
   const getActionProps = (action: SubmitAction): Omit<ButtonProps, 'label'> => ({
-    requiresConnection: true,
     isLoading: pendingAction === action,
-    isDisabled: pendingAction !== undefined && pendingAction !== action,
+    isDisabled: !isOnline || (pendingAction !== undefined && pendingAction !== action),
     onPress: () => onSubmit(action),
   });
 
   return (
-    <ButtonRow>
-      <Button
-        {...getActionProps('save')}
-        label={t(status === 'draft' ? 'editor.saveDraft' : 'editor.saveChanges')}
-        variant={canPublish ? 'secondary' : 'primary'}
-      />
-      {canPublish ? (
-        <Button {...getActionProps('publish')} label={t('campaigns.publish.action')} />
-      ) : null}
-    </ButtonRow>
+    <>
+      <ButtonRow>
+        <Button
+          {...getActionProps('save')}
+          label={t(status === 'draft' ? 'editor.saveDraft' : 'editor.saveChanges')}
+          variant={canPublish ? 'secondary' : 'primary'}
+        />
+        {canPublish ? (
+          <Button {...getActionProps('publish')} label={t('campaigns.publish.action')} />
+        ) : null}
+      </ButtonRow>
+      {isOnline ? null : (
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          {t('components.unavailableOffline')}
+        </Text>
+      )}
+    </>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DeletionPreview } from '@/api/types';
 import { CopyField } from '@/components/CopyField';
 import { DetailRow } from '@/components/DetailRow';
+import { MoneyText } from '@/components/MoneyText';
 import { RowSection } from '@/components/RowSection';
-import { Text } from '@/components/Text';
-import { useFormatters } from '@/i18n';
 
 const AMOUNT_ROWS = [
   { field: 'forfeitedCommission', icon: 'cash-remove', tone: 'error' },
@@ -18,7 +18,6 @@ const AMOUNT_ROWS = [
 /** The money that a deletion affects; renders nothing when there is none. */
 export function DeletionAmounts({ preview }: { preview: DeletionPreview }): ReactElement | null {
   const { t } = useTranslation();
-  const { formatMoneyList } = useFormatters();
   const rows = AMOUNT_ROWS.filter(({ field }) => preview[field].length > 0);
   if (rows.length === 0) return null;
 
@@ -31,7 +30,13 @@ export function DeletionAmounts({ preview }: { preview: DeletionPreview }): Reac
             {...appearance}
             title={t(`settings.deleteAccount.money.${field}.title`)}
             details={[t(`settings.deleteAccount.money.${field}.description`)]}
-            trailing={<Text variant="row">{formatMoneyList(preview[field])}</Text>}
+            trailing={
+              <View style={styles.amounts}>
+                {preview[field].map((money) => (
+                  <MoneyText key={money.currency} {...money} />
+                ))}
+              </View>
+            }
           />
         ))}
       </RowSection>
@@ -44,3 +49,7 @@ export function DeletionAmounts({ preview }: { preview: DeletionPreview }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-end' },
+});

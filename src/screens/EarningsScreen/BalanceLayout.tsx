@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { ListQuery } from '@/api/pagination';
 import type { StatementKind } from '@/api/types';
@@ -11,6 +12,7 @@ import { MetricsCard, MISSING_VALUE } from '@/components/MetricsCard';
 import { NotificationsButton } from '@/components/NotificationsButton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatters } from '@/i18n';
+import { spacing } from '@/themes';
 
 import { HistoryHeader } from './HistoryHeader';
 import type { CurrencySelection } from './useCurrencySelection';
@@ -82,15 +84,22 @@ export function BalanceLayout<Item>({
       header={
         <>
           {viewSwitch}
-          <HeaderFigure {...formatPart(figure)} />
-          {currencies.length > 1 ? (
-            <ChipGroup
-              label={t('common.currency')}
-              options={currencies.map((code) => ({ value: code, label: code }))}
-              value={currency}
-              onChange={selectCurrency}
-            />
-          ) : null}
+          <HeaderFigure
+            {...formatPart(figure)}
+            trailing={
+              currencies.length > 1 ? (
+                <View style={styles.currencies}>
+                  <ChipGroup
+                    layout="wrap"
+                    label={t('common.currency')}
+                    options={currencies.map((code) => ({ value: code, label: code }))}
+                    value={currency}
+                    onChange={selectCurrency}
+                  />
+                </View>
+              ) : null
+            }
+          />
           <MetricsCard metrics={metrics.map(formatPart)} />
           {action}
         </>
@@ -106,3 +115,7 @@ export function BalanceLayout<Item>({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  currencies: { maxWidth: '100%', paddingVertical: spacing.sm },
+});

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { StatementKind } from '@/api/types';
 import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatementRow } from '@/components/StatementRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
-import { spacing } from '@/themes';
 
 interface HistoryHeaderProps {
   title: string;
@@ -24,16 +21,7 @@ export function HistoryHeader({ title, statementKinds }: HistoryHeaderProps): Re
     <>
       <SectionHeader
         title={title}
-        trailing={
-          <Button
-            variant="text"
-            size="compact"
-            icon="tray-arrow-down"
-            label={t('statements.title')}
-            onPress={sheet.open}
-            style={styles.button}
-          />
-        }
+        action={{ icon: 'tray-arrow-down', label: t('statements.title'), onPress: sheet.open }}
       />
       <BottomSheet
         isOpen={sheet.isOpen}
@@ -50,8 +38,3 @@ export function HistoryHeader({ title, statementKinds }: HistoryHeaderProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the label with the screen margin and the title, and keeps the full touch target.
-  button: { marginHorizontal: -spacing.xl, marginVertical: -spacing.md },
-});

@@ -8,7 +8,7 @@ import {
   useUnreadCountQuery,
 } from '@/api/notifications';
 import type { Notification } from '@/api/types';
-import { Button } from '@/components/Button';
+import type { ButtonProps } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
@@ -29,16 +29,13 @@ export function NotificationsScreen({
   const unreadCountQuery = useUnreadCountQuery();
   const markRead = useMarkReadMutation();
 
-  const markAllButton = (
-    <Button
-      variant="secondary"
-      size="compact"
-      label={t('notifications.markAllRead')}
-      isLoading={markRead.isPending}
-      requiresConnection
-      onPress={() => markRead.mutate({}, { onError: showErrorToast })}
-    />
-  );
+  const markAllAction: ButtonProps = {
+    icon: 'check-all',
+    label: t('notifications.markAllRead'),
+    isLoading: markRead.isPending,
+    requiresConnection: true,
+    onPress: () => markRead.mutate({}, { onError: showErrorToast }),
+  };
 
   return (
     <ListScreen
@@ -58,7 +55,7 @@ export function NotificationsScreen({
         notificationsQuery.data?.length ? (
           <SectionHeader
             title={t('notifications.recent')}
-            trailing={unreadCountQuery.data ? markAllButton : null}
+            action={unreadCountQuery.data ? markAllAction : undefined}
           />
         ) : null
       }

@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { IconCircle } from '@/components/IconCircle';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { defineStyles, radii, sizes, spacing, useStyles } from '@/themes';
+import { defineStyles, radii, spacing, useStyles } from '@/themes';
 
 interface RoleCardProps {
   icon: IconName;
@@ -33,24 +33,24 @@ export function RoleCard({
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <IconCircle icon={icon} size={sizes.logo} />
-      <View style={styles.texts}>
-        <Text variant="section">{title}</Text>
-        <Text color="onSurfaceVariant">{description}</Text>
+      <View style={styles.header}>
+        <IconCircle icon={icon} />
+        <Text variant="section" style={styles.title}>
+          {title}
+        </Text>
+        <Icon
+          name={isSelected ? 'check-circle' : 'circle-outline'}
+          color={isSelected ? 'primary' : 'onSurfaceVariant'}
+        />
       </View>
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'primary' : 'onSurfaceVariant'}
-      />
+      <Text color="onSurfaceVariant">{description}</Text>
     </Touchable>
   );
 }
 
 const createStyles = defineStyles(({ colors }) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
+    gap: spacing.sm,
     padding: spacing.lg,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -63,5 +63,6 @@ const createStyles = defineStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
-  texts: { flex: 1, gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
 }));
