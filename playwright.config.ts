@@ -28,5 +28,15 @@ export default defineConfig<ServerOptions>({
         screenshot: 'only-on-failure',
       },
     },
+    {
+      name: 'screenshots',
+      testDir: 'test/screens',
+      timeout: 30 * 60_000,
+      use: {
+        locale: 'en-US',
+        timezoneId: 'UTC',
+        actionTimeout: 30_000,
+      },
+    },
   ],
 });

@@ -1,4 +1,4 @@
-import { createFakeServer, type FakeServerOptions } from '../server';
+import { createFakeServer, type FakeServer, type FakeServerOptions } from '../server';
 import { runJobs } from '../server/domain/jobs';
 import { startHttpServer, type RunningServer } from './httpServer';
 import type { ServerAddress } from './settings';
@@ -10,7 +10,7 @@ const KEEP_ALIVE_INTERVAL_MS = 15_000;
 export async function startFakeServer(
   address: ServerAddress,
   onCodeSent?: FakeServerOptions['onCodeSent'],
-): Promise<RunningServer> {
+): Promise<RunningServer & Pick<FakeServer, 'fetch'>> {
   const { fetch, state } = createFakeServer({ publicUrl: address.publicUrl, onCodeSent });
   const server = await startHttpServer(fetch, address);
   const timers = [
@@ -20,5 +20,5 @@ export async function startFakeServer(
       KEEP_ALIVE_INTERVAL_MS,
     ),
   ];
-  return { ...server, stopped: server.stopped.finally(() => timers.forEach(clearInterval)) };
+  return { ...server, fetch, stopped: server.stopped.finally(() => timers.forEach(clearInterval)) };
 }

@@ -1,5 +1,7 @@
 import { createHash, generateKeyPairSync, randomBytes, sign } from 'node:crypto';
 
+import type { ApiClient } from '@/api/client';
+
 // Flags of WebAuthn's authenticator data.
 const USER_PRESENT_AND_VERIFIED = 0x05;
 const HAS_CREDENTIAL_DATA = 0x40;
@@ -20,6 +22,12 @@ export class SoftwareAuthenticator {
   private userHandle = '';
 
   constructor(private readonly origin: string) {}
+
+  async registerPasskey(api: ApiClient, name?: string) {
+    const { challengeId, options } = await api.post('/auth/passkeys/registration/options');
+    const credential = this.createCredential(options);
+    return api.post('/auth/passkeys/registration', { body: { challengeId, credential, name } });
+  }
 
   createCredential(options: unknown) {
     this.userHandle = (options as { user: { id: string } }).user.id;

@@ -8,14 +8,6 @@ const test = baseTest.extend<{ authenticator: SoftwareAuthenticator }>({
     provide(new SoftwareAuthenticator(serverAddress.publicUrl)),
 });
 
-async function registerPasskey(api: ApiClient, authenticator: SoftwareAuthenticator) {
-  const { challengeId, options } = await api.post('/auth/passkeys/registration/options');
-  const credential = authenticator.createCredential(options);
-  return api.post('/auth/passkeys/registration', {
-    body: { challengeId, credential, name: 'Phone' },
-  });
-}
-
 async function createAssertion(api: ApiClient, authenticator: SoftwareAuthenticator) {
   const { challengeId, options } = await api.post('/auth/passkeys/assertion/options');
   return { body: { challengeId, credential: authenticator.getCredential(options) } };
@@ -24,7 +16,7 @@ async function createAssertion(api: ApiClient, authenticator: SoftwareAuthentica
 test('a registered passkey is listed', async ({ scenario, authenticator }) => {
   const { api } = await scenario.createPromoter();
 
-  const { id } = await registerPasskey(api, authenticator);
+  const { id } = await authenticator.registerPasskey(api, 'Phone');
 
   expect((await api.get('/me/passkeys')).items).toMatchObject([
     { id, name: 'Phone', lastUsedAt: null },
@@ -33,7 +25,7 @@ test('a registered passkey is listed', async ({ scenario, authenticator }) => {
 
 test('a passkey signs in without an email address', async ({ scenario, authenticator }) => {
   const { api, user } = await scenario.createPromoter();
-  await registerPasskey(api, authenticator);
+  await authenticator.registerPasskey(api);
   const signedOutApi = scenario.createClient();
 
   const assertion = await createAssertion(signedOutApi, authenticator);
@@ -44,7 +36,7 @@ test('a passkey signs in without an email address', async ({ scenario, authentic
 
 test('a challenge works once', async ({ scenario, authenticator }) => {
   const { api } = await scenario.createPromoter();
-  await registerPasskey(api, authenticator);
+  await authenticator.registerPasskey(api);
   const assertion = await createAssertion(api, authenticator);
   await api.post('/auth/passkeys/assertion', assertion);
 
@@ -57,7 +49,7 @@ test('a challenge works once', async ({ scenario, authenticator }) => {
 
 test('a removed passkey no longer signs in', async ({ scenario, authenticator }) => {
   const { api } = await scenario.createPromoter();
-  await api.delete('/me/passkeys/{id}', withId(await registerPasskey(api, authenticator)));
+  await api.delete('/me/passkeys/{id}', withId(await authenticator.registerPasskey(api)));
 
   const assertion = await createAssertion(api, authenticator);
 

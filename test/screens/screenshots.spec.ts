@@ -1,0 +1,130 @@
+// Writes screenshots/VARIANT/SCREEN.STATE.png. To capture only some of them:
+// SCREENS='^earnings|\.empty' npm run screenshots -- --grep German
+import { seedDemoData } from '@dev/demo';
+import { Scenario } from '@dev/scenario';
+import { startFakeServer } from '@dev/scripts/fakeServer';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
+
+import type { Language } from '@/i18n/languages';
+
+import { test } from '../playwright/browserFixtures';
+import { listScreens, type Screen, type ScreenState } from './catalogue';
+import { LAUNCHES, restartApp, type Launch } from './launches';
+import { seedLongContent } from './longContent';
+import { openScreen, waitUntilIdle, waitUntilLoaded } from './navigation';
+import { ACCOUNT_NAMES, completeSampleData, createEmptyData, type SampleData } from './sampleData';
+
+interface Variant {
+  title: string;
+  language: Language;
+  viewport: ViewportSize;
+  /** The heights of the status bar and the home bar. */
+  insets: { top: number; bottom: number };
+  colorSchemes: ('light' | 'dark')[];
+  seedData: (scenario: Scenario) => Promise<void>;
+}
+
+const SCREEN_FILTER = new RegExp(process.env.SCREENS ?? '');
+const SCROLL_FRACTION = 0.7;
+const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } };
+
+const VARIANTS: Variant[] = [
+  {
+    title: 'English',
+    language: 'en',
+    viewport: { width: 390, height: 844 },
+    insets: { top: 47, bottom: 34 },
+    colorSchemes: ['light', 'dark'],
+    seedData: seedDemoData,
+  },
+  {
+    title: 'German',
+    language: 'de',
+    ...SMALL_PHONE,
+    colorSchemes: ['light'],
+    seedData: (scenario) => seedLongContent(scenario, 'de'),
+  },
+  {
+    title: 'Japanese',
+    language: 'ja',
+    ...SMALL_PHONE,
+    colorSchemes: ['light'],
+    seedData: (scenario) => seedLongContent(scenario, 'ja'),
+  },
+];
+
+function isSelected({ name, states = ['filled'] }: Screen, state: ScreenState | undefined) {
+  return state !== undefined && states.includes(state) && SCREEN_FILTER.test(`${name}.${state}`);
+}
+
+async function saveScreenshots(page: Page, { language, colorSchemes }: Variant, name: string) {
+  for (const colorScheme of colorSchemes) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilIdle(page);
+    await page.screenshot({ path: `screenshots/${language}-${colorScheme}/${name}.png` });
+  }
+}
+
+async function captureScreen(page: Page, variant: Variant, launch: Launch, screen: Screen) {
+  const { state, offlineState } = launch;
+  const { width, height } = variant.viewport;
+  await openScreen(page, variant.language, screen);
+  if (state !== 'loading') await waitUntilLoaded(page);
+  await saveScreenshots(page, variant, `${screen.name}.${state}`);
+
+  if (isSelected(screen, offlineState)) {
+    await page.context().setOffline(true);
+    await saveScreenshots(page, variant, `${screen.name}.${offlineState}`);
+    await page.context().setOffline(false);
+  }
+  if (state !== 'filled') return;
+  for (let index = 1; index <= (screen.scrollCount ?? 0); index++) {
+    await page.mouse.move(width - 1, height / 2);
+    await page.mouse.wheel(0, height * SCROLL_FRACTION);
+    await saveScreenshots(page, variant, `${screen.name}.scrolled-${index}`);
+  }
+}
+
+async function captureLaunch(page: Page, variant: Variant, launch: Launch, data: SampleData) {
+  for (const accountName of ACCOUNT_NAMES) {
+    const screens = listScreens(data.ids)[accountName].filter(
+      (screen) => isSelected(screen, launch.state) || isSelected(screen, launch.offlineState),
+    );
+    if (screens.length === 0) continue;
+    await restartApp(page, launch, data.accounts[accountName]);
+    for (const screen of screens) {
+      // A soft assertion, so that one unreachable screen does not end the run.
+      const error = await captureScreen(page, variant, launch, screen).catch(String);
+      expect.soft(error, `${screen.name}.${launch.state}`).toBeUndefined();
+    }
+  }
+}
+
+test.use({
+  // Calls the server in this process, because the demo data takes thousands of requests.
+  scenario: async ({ serverAddress }, provide) => {
+    const { fetch, stop } = await startFakeServer(serverAddress);
+    await provide(new Scenario({ baseUrl: serverAddress.loopbackUrl, fetch }));
+    await stop();
+  },
+});
+
+for (const variant of VARIANTS) {
+  test.describe(variant.title, () => {
+    test.use({
+      locale: variant.language,
+      viewport: variant.viewport,
+      contextOptions: { reducedMotion: 'reduce' },
+    });
+
+    test('screenshots', async ({ scenario, serverAddress, openApp }) => {
+      const page = await openApp('/');
+      const session = await page.context().newCDPSession(page);
+      await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
+      await captureLaunch(page, variant, { state: 'empty' }, await createEmptyData(scenario));
+      await variant.seedData(scenario);
+      const data = await completeSampleData(scenario, serverAddress.publicUrl);
+      for (const launch of LAUNCHES) await captureLaunch(page, variant, launch, data);
+    });
+  });
+}
