@@ -137,5 +137,5 @@ mail.payout_email.warning:
   de: 'Gib diesen Code nie weiter. Wenn du ihn nicht angefordert hast, ist jemand anderes in deinem Konto angemeldet: Öffne die Einstellungen und melde dich auf allen Geräten ab.'
   pt-BR: 'Nunca compartilhe este código. Se você não o pediu, outra pessoa entrou na sua conta: abra as Configurações e saia de todos os dispositivos.'
   it: 'Non condividere mai questo codice. Se non l’hai richiesto, qualcun altro ha accesso al tuo account: apri le Impostazioni ed esci da tutti i dispositivi.'
-  ja: 'このコードは誰にも教えないでください。心当たりがない場合は、第三者がログインしています。設定からすべての端末でログアウトしてください。'
+  ja: 'このコードは誰にも教えないでください。心当たりがない場合は、第三者がログインしています。設定から「全端末でログアウト」を実行してください。'
   zh-Hans: '请勿向任何人透露此验证码。如非本人操作，说明他人已登录你的账户：请打开设置并在所有设备上退出登录。'

@@ -93,9 +93,9 @@ mail.passkey_added.message:
 mail.passkey_added.warning:
   en: 'If you didn’t add it, open Settings, remove the passkey and sign out on all devices.'
   es: 'Si no la añadiste tú, abre Ajustes, elimina la llave de acceso y cierra sesión en todos los dispositivos.'
-  fr: 'Si vous ne l’avez pas ajoutée, ouvrez les réglages, supprimez la clé d’accès et déconnectez tous les appareils.'
+  fr: 'Si vous ne l’avez pas ajoutée, ouvrez Réglages, supprimez la clé d’accès et déconnectez tous les appareils.'
   de: 'Wenn du ihn nicht hinzugefügt hast, öffne die Einstellungen, entferne den Passkey und melde dich auf allen Geräten ab.'
   pt-BR: 'Se não foi você, abra as Configurações, remova a chave de acesso e saia de todos os dispositivos.'
   it: 'Se non l’hai aggiunta tu, apri le Impostazioni, rimuovi la passkey ed esci da tutti i dispositivi.'
-  ja: '心当たりがない場合は、設定からパスキーを削除し、すべての端末でログアウトしてください。'
+  ja: '心当たりがない場合は、設定からパスキーを削除し、「全端末でログアウト」を実行してください。'
   zh-Hans: '如非本人操作，请打开设置，移除该通行密钥，并在所有设备上退出登录。'

@@ -61,7 +61,7 @@ export function Button({
   const reason = offlineReason ?? (isDisabled ? disabledReason : undefined);
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={[background && styles.container, style]}>
       <Touchable
         aria-label={accessibilityLabel}
         aria-busy={isLoading}

@@ -19,15 +19,24 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  /** Shows only the icon, for a state under other content. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  isCompact = false,
+}: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
   const { height, fontScale } = useWindowDimensions();
 
   return (
     <View style={styles.container}>
-      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
+      {isCompact || height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
         <IconCircle icon={icon} tone={tone} size={56} />
       ) : (
         <View aria-hidden style={styles.illustration}>

@@ -58,9 +58,11 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
+    minWidth: sizes.touchTarget,
     minHeight: sizes.chip,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.card,
     borderRadius: radii.round,
   },
 });

@@ -87,6 +87,7 @@ export function CampaignsScreen({ navigation }: TabScreenProps<'Campaigns'>): Re
       renderItem={renderCampaign}
       emptyState={
         <EmptyState
+          isCompact
           icon="bullhorn-outline"
           title={t('campaigns.empty.title')}
           message={t('campaigns.empty.message')}

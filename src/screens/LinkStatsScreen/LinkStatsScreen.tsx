@@ -82,6 +82,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
         renderItem={renderConversion}
         emptyState={
           <EmptyState
+            isCompact
             icon="cart-check"
             title={t('conversions.emptyTitle')}
             message={t('linkStats.empty.message')}
