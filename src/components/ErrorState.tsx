@@ -15,6 +15,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
 
   return (
     <EmptyState
+      isCompact
       icon="alert-circle-outline"
       tone="error"
       title={t('components.loadFailed')}
