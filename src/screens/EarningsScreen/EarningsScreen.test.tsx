@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createTestServer, renderApp, selectOption } from '@test/app';
 
@@ -80,4 +81,15 @@ describe('when the balances fail to load', () => {
 
     expect(await screen.findByText('$25.00')).toBeOnTheScreen();
   });
+});
+
+test('reports a pull to refresh that fails', async () => {
+  const server = createTestServer();
+  await renderApp({ server, user: await server.scenario.createPromoter(), route: '/earnings' });
+  await screen.findByText('No withdrawals yet');
+  server.failRoute('GET /earnings', { message: 'Try again later.' });
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Try again later.')).toBeOnTheScreen();
 });
