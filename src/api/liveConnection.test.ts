@@ -53,7 +53,7 @@ test('resets the delay once a connection has delivered an event', async () => {
   expect(await measureRetryDelays(read, 4)).toEqual([1, 2, 1, 2]);
 });
 
-test('aborts a connection that stays silent', async () => {
+test('aborts a connection after the idle timeout', async () => {
   const read = createPendingRead();
   openConnection(read);
 

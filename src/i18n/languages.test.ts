@@ -12,7 +12,7 @@ test.each([
   expect(resolveLanguage('system', [deviceTag])).toBe(expectedLanguage);
 });
 
-test('an unsupported first device language gives way to the next one', () => {
+test('an unsupported first device language falls back to the next one', () => {
   expect(resolveLanguage('system', ['nl-BE', 'fr-BE'])).toBe('fr');
 });
 

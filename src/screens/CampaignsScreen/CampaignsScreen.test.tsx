@@ -91,7 +91,10 @@ test('the grace notice leads to the paywall', async () => {
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
 
-test('an expired plan is announced, and named on the campaign that it paused', async () => {
+test.each([
+  { location: 'in a notice', expectedText: 'Your plan has expired' },
+  { location: 'on the campaign that it paused', expectedText: 'Plan expired' },
+])('an expired plan is shown $location', async ({ expectedText }) => {
   const fixture = await createOwnerFixture();
   await fixture.scenario.publishCampaign(fixture.user);
   await fixture.scenario.advanceClock(38);
@@ -99,8 +102,7 @@ test('an expired plan is announced, and named on the campaign that it paused', a
 
   await renderApp(fixture);
 
-  expect(await screen.findByText('Your plan has expired')).toBeOnTheScreen();
-  expect(await screen.findByText('Plan expired')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test('Record a sale opens the only campaign that takes codes', async () => {

@@ -13,7 +13,7 @@ beforeEach(async () => {
   await renderApp({ server, user: referral.promoter, route: '/conversions' });
 });
 
-test('shows when a pending conversion is approved', async () => {
+test('shows the approval date of a pending conversion', async () => {
   expect(await screen.findByText(/^Pending · Approves on /)).toBeOnTheScreen();
 });
 

@@ -26,7 +26,7 @@ test.each([
   ['test', 200],
   ['sale', 201],
   ['linkCode', 201],
-] as const)('the %s command is answered with %d', async (guide, expectedStatus) => {
+] as const)('the %s command gets status %d', async (guide, expectedStatus) => {
   const runCommand = await createCommandRunner();
 
   expect((await runCommand(guide)).status).toBe(expectedStatus);
