@@ -1,3 +1,5 @@
+import { SUPPORTED_CURRENCIES } from '@/constants/currencies';
+
 import { expect, expectFieldError, expectRefusal, test } from './support';
 
 const email = 'maya@example.com';
@@ -93,4 +95,14 @@ test('another payout address is accepted with the code sent to the account', asy
   expect(await api.put('/me/payout-email', { body: { email, code } })).toMatchObject({
     payoutEmail: email,
   });
+});
+
+test('every currency that the app offers is accepted', async ({ scenario }) => {
+  const { api } = await scenario.createPromoter();
+
+  for (const currency of SUPPORTED_CURRENCIES) {
+    await expect(api.patch('/me', { body: { currency } }), currency).resolves.toMatchObject({
+      currency,
+    });
+  }
 });
