@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 
 import { useTheme } from '@/themes';
@@ -9,18 +10,20 @@ interface SheetBackdropProps extends BottomSheetBackdropProps {
   closesOnPress: boolean;
 }
 
-/** Hidden from screen readers, to which the library's backdrop describes itself in English only. */
+/** Hidden from screen readers, which have the sheet's Close button. */
 export function SheetBackdrop({
   closesOnPress,
   style,
   ...backdropProps
 }: SheetBackdropProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <Pressable aria-hidden tabIndex={-1} onPress={Keyboard.dismiss} style={StyleSheet.absoluteFill}>
       <BottomSheetBackdrop
         {...backdropProps}
+        accessibilityLabel={t('common.close')}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.6}

@@ -17,6 +17,7 @@ const LATIN_SCRIPT_PATTERNS = [
   /\b[A-Z\d_]{2,}\b/g, // Acronyms, currencies and link codes
   /[\da-f-]{36}/g, // UUIDs
   /The payout account declined the payment/g, // The fake provider's own failure reason
+  /Vouchmint Brand/g, // The fake store's own product name
   /vouchmint|Excel|WebP|Instagram|TikTok|WhatsApp|YouTube|Facebook/gi,
   new RegExp(Object.values(LANGUAGE_NAMES).join('|').replace(/[()]/g, '.'), 'g'),
 ];
