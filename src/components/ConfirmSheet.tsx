@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errorMessages';
+import { spacing } from '@/themes';
 
 import { Banner } from './Banner';
 import { BottomSheet } from './BottomSheet';
@@ -47,7 +49,7 @@ export function ConfirmSheet({
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} isDismissible={!isLoading} title={title}>
-      <Text color="onSurfaceVariant" align="center">
+      <Text color="onSurfaceVariant" align="center" style={styles.message}>
         {message}
       </Text>
       {children}
@@ -70,3 +72,7 @@ export function ConfirmSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginTop: -spacing.sm, marginBottom: spacing.sm },
+});

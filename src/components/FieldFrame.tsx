@@ -12,6 +12,8 @@ export interface FieldFrameProps {
   hint?: string;
   /** Replaces the hint. */
   error?: string;
+  /** Marks the box as invalid and leaves the message to the caller. */
+  isErrorTextHidden?: boolean;
   isFocused?: boolean;
   isDisabled?: boolean;
   children: ReactNode;
@@ -22,6 +24,7 @@ export function FieldFrame({
   label,
   hint,
   error,
+  isErrorTextHidden,
   isFocused,
   isDisabled,
   children,
@@ -47,7 +50,7 @@ export function FieldFrame({
       >
         {children}
       </View>
-      <FieldError message={error} />
+      {isErrorTextHidden ? null : <FieldError message={error} />}
       {hint && !error ? (
         <Text variant="caption" color="onSurfaceVariant">
           {hint}

@@ -16,6 +16,7 @@ export interface InputProps extends TextInputProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  isErrorTextHidden?: boolean;
   icon?: IconName;
   /** A unit after the text, such as `%` or `USD`. */
   suffix?: string;
@@ -30,6 +31,7 @@ export function Input({
   isLabelHidden = false,
   hint,
   error,
+  isErrorTextHidden,
   icon,
   suffix,
   trailing,
@@ -51,6 +53,7 @@ export function Input({
       label={isLabelHidden ? undefined : label}
       hint={hint}
       error={error}
+      isErrorTextHidden={isErrorTextHidden}
       isFocused={isFocused}
       isDisabled={inputProps.editable === false}
     >

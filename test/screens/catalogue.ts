@@ -135,7 +135,7 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'record-sale-confirm-sheet', path: sale, steps: reviewSale },
       // These two leave a toast on screen.
       { name: 'record-sale-recorded-sheet', path: sale, steps: [...reviewSale, pressButton('recordSale.confirm.action')] },
-      { name: 'editor-invalid', path: '/editor', steps: [pressButton('campaigns.publish.action')] },
+      { name: 'editor-invalid', path: '/editor', steps: [enterText('editor.commission.label', '1,234'), pressButton('campaigns.publish.action')] },
     ],
     unsubscribed: [
       { name: 'campaigns-both-roles', path: '/campaigns', scrollCount: 1 },

@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ChipGroup } from '@/components/ChipGroup';
+import { FieldError } from '@/components/FieldError';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { getCurrencyDecimals } from '@/constants/currencies';
@@ -23,7 +24,7 @@ interface CommissionFieldProps {
 
 export function CommissionField({ inputRef, isTypeLocked }: CommissionFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { values, setFieldValue } = useFormikContext<CampaignValues>();
+  const { values, errors, touched, setFieldValue } = useFormikContext<CampaignValues>();
   const example = useExampleCommission(values);
 
   return (
@@ -51,6 +52,7 @@ export function CommissionField({ inputRef, isTypeLocked }: CommissionFieldProps
             name="commissionValue"
             label={t('editor.commission.label')}
             isLabelHidden
+            isErrorTextHidden
             variant="figure"
             inputMode="decimal"
             placeholder="0"
@@ -58,6 +60,7 @@ export function CommissionField({ inputRef, isTypeLocked }: CommissionFieldProps
           />
         </View>
       </View>
+      <FieldError message={touched.commissionValue ? errors.commissionValue : undefined} />
       <Text variant="caption" color="onSurfaceVariant">
         {example ?? t(`editor.commission.${values.commissionType}Hint`)}
       </Text>
