@@ -24,3 +24,11 @@ globalThis.setTimeout = new Proxy(setTimeout, {
   },
 });
 afterAll(() => timeouts.forEach(clearTimeout));
+
+// On a busy CPU, a toast could otherwise hide itself before the test has queried it.
+jest.mock('react-native-toast-message', () => {
+  const toastModule = jest.requireActual('react-native-toast-message');
+  const { show } = toastModule.default;
+  toastModule.default.show = (options: object) => show({ ...options, autoHide: false });
+  return toastModule;
+});
