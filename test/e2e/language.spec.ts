@@ -12,10 +12,10 @@ import { expect, getButton, openTab, selectOption, test } from './support';
 
 /** What Japanese text also writes in Latin letters. All of the sample data is in Japanese. */
 const LATIN_SCRIPT_PATTERNS = [
+  /[\da-f-]{36}/g, // UUIDs
   /curl .*|<script.*|rclid|amount(?=を)/g, // Commands, snippets and their parameters
   /\S*(example|localhost)\S*/g, // Addresses
   /\b[A-Z\d_]{2,}\b/g, // Acronyms, currencies and link codes
-  /[\da-f-]{36}/g, // UUIDs
   /The payout account declined the payment/g, // The fake provider's own failure reason
   /Vouchmint Brand/g, // The fake store's own product name
   /vouchmint|Excel|WebP|Instagram|TikTok|WhatsApp|YouTube|Facebook/gi,
