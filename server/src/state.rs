@@ -9,12 +9,16 @@ use sea_orm::DatabaseConnection;
 use tokio::sync::{RwLock, Semaphore};
 use tokio_util::sync::CancellationToken;
 
+use crate::batcher::Batcher;
 use crate::billing::verifier::ReceiptVerifier;
 use crate::blocking::BlockingQueue;
 use crate::clicks::{ClickWriter, LinkCache};
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::conversions::attribution::{Attribution, AttributionKey, AttributionLoader};
+use crate::conversions::writer::ConversionWriter;
 use crate::database;
+use crate::entities::{click, conversion};
 use crate::events::Events;
 use crate::http::RateLimits;
 use crate::mail::Mailer;
@@ -47,7 +51,9 @@ pub struct AppStateInner {
     pub receipt_verifier: Arc<dyn ReceiptVerifier>,
     pub events: Events,
     pub link_cache: LinkCache,
-    pub click_writer: ClickWriter,
+    pub click_writer: Batcher<click::Model, ()>,
+    pub attribution_loader: Batcher<AttributionKey, Option<Attribution>>,
+    pub conversion_writer: Batcher<conversion::Model, bool>,
     pub rate_limits: RateLimits,
     pub withdrawal_permits: Semaphore,
     pub code_queue: BlockingQueue,
@@ -64,6 +70,7 @@ impl AppState {
         let db = database::connect(&config)
             .await
             .context("cannot connect to DATABASE_URL")?;
+        let timeout = config.dependency_timeout;
         Ok(Self(Arc::new(AppStateInner {
             storage,
             clock: dependencies.clock,
@@ -71,8 +78,10 @@ impl AppState {
             payments: dependencies.payments,
             receipt_verifier: dependencies.receipt_verifier,
             events: Events::default(),
-            link_cache: LinkCache::new(db.clone(), config.dependency_timeout),
-            click_writer: ClickWriter::start(&db, config.dependency_timeout),
+            link_cache: LinkCache::new(db.clone(), timeout),
+            click_writer: Batcher::start(ClickWriter::new(&db), timeout),
+            attribution_loader: Batcher::start(AttributionLoader(db.clone()), timeout),
+            conversion_writer: Batcher::start(ConversionWriter(db.clone()), timeout),
             rate_limits: RateLimits::new(&config),
             withdrawal_permits: create_withdrawal_permits(&config),
             code_queue: BlockingQueue::new(MAX_QUEUED_CODES),

@@ -76,7 +76,7 @@ async fn record_visit(
     let product_url = visit.product_url.take();
     let click = visit.into_click(link.id, state.clock.now());
     let click_id = click.id;
-    state.click_writer.write_click(click).await?;
+    state.click_writer.submit_input(click).await?;
 
     let Some(destination) = &link.destination else {
         // Boxing keeps the page's queries out of the future that every redirect allocates.

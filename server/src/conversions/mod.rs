@@ -8,3 +8,4 @@ pub mod queries;
 pub mod recording;
 pub mod routes;
 pub mod service;
+pub mod writer;

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use super::channel::Channel;
 use crate::money::Currency;
 
-#[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel)]
+#[derive(Clone, Debug, PartialEq, Eq, DeriveEntityModel, Serialize)]
 #[sea_orm(table_name = "conversions")]
 pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
@@ -40,8 +40,9 @@ impl ActiveModelBehavior for ActiveModel {}
 
 /// The ledger account that holds a conversion's commission. `received` is stored and not yet in
 /// the ledger.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, EnumIter, DeriveActiveEnum)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, EnumIter, DeriveActiveEnum, Serialize)]
 #[sea_orm(rs_type = "String", db_type = "Text", rename_all = "snake_case")]
+#[serde(rename_all = "snake_case")]
 pub enum ConversionState {
     Received,
     Pending,

@@ -5,10 +5,13 @@ WITH moves AS MATERIALIZED (
     SELECT move.*, brand_id, campaign_id, link_id, promoter_id, currency, channel,
         (occurred_at AT TIME ZONE 'UTC')::date AS day,
         date_trunc('month', approved_at AT TIME ZONE 'UTC')::date AS approval_month,
-        (promoter_id <> brands.owner_id)::integer AS public_factor
+        (promoter_id <> owner_id)::integer AS public_factor
     FROM unnest($1::uuid[], $2::text[], $3::numeric[]) AS move (conversion_id, source_account, amount)
-    JOIN conversions ON conversions.id = move.conversion_id
-    JOIN brands ON brands.id = conversions.brand_id
+    CROSS JOIN LATERAL (
+        SELECT conversions.*, (SELECT owner_id FROM brands WHERE brands.id = brand_id)
+        FROM conversions WHERE id = move.conversion_id
+        LIMIT 1 -- Keeps this an index lookup per conversion, whatever the table statistics say.
+    ) AS conversion
 ),
 entries AS (
     INSERT INTO ledger_entries
@@ -106,6 +109,5 @@ updated_budget_months AS (
     FROM changes WHERE approval_month IS NOT NULL GROUP BY campaign_id, approval_month
     ON CONFLICT (campaign_id, month) DO UPDATE SET approved = budget.approved + excluded.approved
 )
-UPDATE campaign_payment_records SET refresh_due_at = $6
-WHERE refresh_due_at > $6
-    AND campaign_id IN (SELECT campaign_id FROM changes WHERE approved_count <> 0 OR rejected_count <> 0)
+UPDATE campaign_payment_records SET refresh_due_at = least(refresh_due_at, $6)
+WHERE campaign_id = ANY(ARRAY(SELECT campaign_id FROM changes WHERE approved_count <> 0 OR rejected_count <> 0))

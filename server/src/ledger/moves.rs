@@ -2,6 +2,7 @@
 
 use rust_decimal::Decimal;
 use sea_orm::ActiveValue::Set;
+use sea_orm::sea_query::Expr;
 use sea_orm::{ActiveEnum, ColumnTrait, ConnectionTrait, EntityTrait, QueryFilter};
 use uuid::Uuid;
 
@@ -83,10 +84,15 @@ impl LedgerTransaction {
         let (source_states, target_state) = transition.get_states();
         let conversion_ids: Vec<Uuid> =
             conversions.iter().map(|conversion| conversion.id).collect();
+        let state_names: Vec<String> = source_states.iter().map(ActiveEnum::to_value).collect();
         let result = conversion::Entity::update_many()
             .set(self.build_update(transition, target_state))
             .filter(Column::Id.eq_any(conversion_ids))
-            .filter(Column::State.is_in(source_states.to_vec()))
+            // Not `IN`, for which PostgreSQL could scan a state's partial index instead of the ids.
+            .filter(Expr::cust_with_values(
+                "array_position($1, state) > 0",
+                [state_names],
+            ))
             .exec(self.db())
             .await?;
         if result.rows_affected != conversions.len() as u64 {

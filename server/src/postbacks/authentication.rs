@@ -38,12 +38,11 @@ pub async fn authenticate_postback(
         .ok_or_else(|| build_error("secret is required, in the body or as a bearer token"))?;
     let matches_secret =
         |valid_secret: &str| bool::from(valid_secret.as_bytes().ct_eq(secret.as_bytes()));
-    if matches_secret(&attribution.secret)
-        || attribution
-            .previous_secret
-            .as_deref()
-            .is_some_and(matches_secret)
-    {
+    let previous_secret = attribution
+        .previous_secret
+        .as_deref()
+        .filter(|_| attribution.previous_secret_expires_at > Some(state.clock.now()));
+    if matches_secret(&attribution.secret) || previous_secret.is_some_and(matches_secret) {
         return Ok(attribution);
     }
     record_wrong_secret(state, &attribution).await?;
