@@ -17,7 +17,7 @@ use vouchmint::money::Currency;
 use super::marketplace::{Marketplace, Operation};
 
 const SEED: u64 = 1;
-const CASE_COUNT: u32 = 6;
+const CASE_COUNT: u32 = 8;
 const MAX_OPERATION_COUNT: usize = 150;
 const OPERATION_KIND_COUNT: usize = 12;
 
@@ -79,8 +79,8 @@ fn generate_operation() -> impl Strategy<Value = Operation> {
         20 => (index(), 1..60_u32).prop_map(|(index, amount)| Operation::Fund(index, amount)),
         8 => (index(), 1..15_u32).prop_map(|(index, amount)| Operation::RefundFunds(index, amount)),
         40 => index().prop_map(Operation::Withdraw),
-        1 => index().prop_map(Operation::DeletePromoter),
-        1 => index().prop_map(Operation::DeleteBrandOwner),
+        2 => index().prop_map(Operation::DeletePromoter),
+        2 => index().prop_map(Operation::DeleteBrandOwner),
         25 => select(payout_modes).prop_map(Operation::RunJobs),
         12 => (1..6_i64).prop_map(Operation::AdvanceDays),
     ]
