@@ -9,5 +9,5 @@ static ALLOCATOR: MiMalloc = MiMalloc;
 
 #[tokio::main]
 async fn main() -> ExitCode {
-    report_result(Cli::parse().run().await)
+    report_result(Cli::parse().run_command().await)
 }

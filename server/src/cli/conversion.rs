@@ -19,7 +19,11 @@ pub enum ConversionCommand {
 }
 
 impl ConversionCommand {
-    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+    pub async fn run_command(
+        self,
+        state: &AppState,
+        output: &mut impl Write,
+    ) -> anyhow::Result<()> {
         let Self::Void { id, reason } = self;
         let conversion = void_conversion(state, id, &reason).await?.conversion;
         let commission = Amount::new(conversion.commission, conversion.currency);

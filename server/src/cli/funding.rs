@@ -50,7 +50,11 @@ pub enum FundingCommand {
 }
 
 impl FundingCommand {
-    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+    pub async fn run_command(
+        self,
+        state: &AppState,
+        output: &mut impl Write,
+    ) -> anyhow::Result<()> {
         match self {
             Self::List { all } => {
                 print_fundings(state, (!all).then_some(FundingStatus::Created), output).await?

@@ -59,7 +59,7 @@ pub enum OperatorCommand {
 }
 
 impl Cli {
-    pub async fn run(self) -> anyhow::Result<()> {
+    pub async fn run_command(self) -> anyhow::Result<()> {
         initialize_logging()?;
         let mut output = std::io::stdout();
         match self.command {
@@ -71,7 +71,7 @@ impl Cli {
             )?),
             Command::Operator(command) => {
                 let state = create_production_state().await?;
-                let result = command.run(&state, &mut output).await;
+                let result = command.run_command(&state, &mut output).await;
                 flush_events(&state).await;
                 result
             }
@@ -80,13 +80,17 @@ impl Cli {
 }
 
 impl OperatorCommand {
-    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+    pub async fn run_command(
+        self,
+        state: &AppState,
+        output: &mut impl Write,
+    ) -> anyhow::Result<()> {
         match self {
             Self::Audit => audit::run_audit(state, output).await,
-            Self::Conversion(command) => command.run(state, output).await,
-            Self::Funding(command) => command.run(state, output).await,
-            Self::Payout(command) => command.run(state, output).await,
-            Self::Plan(command) => command.run(state, output).await,
+            Self::Conversion(command) => command.run_command(state, output).await,
+            Self::Funding(command) => command.run_command(state, output).await,
+            Self::Payout(command) => command.run_command(state, output).await,
+            Self::Plan(command) => command.run_command(state, output).await,
         }
     }
 }

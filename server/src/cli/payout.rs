@@ -36,7 +36,11 @@ pub enum PayoutCommand {
 }
 
 impl PayoutCommand {
-    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+    pub async fn run_command(
+        self,
+        state: &AppState,
+        output: &mut impl Write,
+    ) -> anyhow::Result<()> {
         match self {
             Self::Export { batch: None } => export_new_batch(state, output).await,
             Self::Export {

@@ -23,7 +23,11 @@ pub enum PlanCommand {
 }
 
 impl PlanCommand {
-    pub async fn run(self, state: &AppState, output: &mut impl Write) -> anyhow::Result<()> {
+    pub async fn run_command(
+        self,
+        state: &AppState,
+        output: &mut impl Write,
+    ) -> anyhow::Result<()> {
         let Self::Activate { email, days } = self;
         let brand = find_brand_by_owner_email(state, &validate_email("EMAIL", &email)?).await?;
         let brand = extend_plan(state, brand.id, TimeDelta::days(days)).await?;

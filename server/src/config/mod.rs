@@ -80,24 +80,25 @@ impl Config {
                 "DATABASE_URL",
                 "postgres://user:password@host:port/database",
             )
-            .require(|text| parse_url(text, &["postgres", "postgresql"]))?,
+            .parse_required(|text| parse_url(text, &["postgres", "postgresql"]))?,
             database_pool_size: read("DATABASE_POOL_SIZE", POSITIVE_INTEGER)
                 .parse_or("16", parse_value)?,
-            bind_address: read("BIND_ADDRESS", "host:port").require(parse_socket_address)?,
+            bind_address: read("BIND_ADDRESS", "host:port").parse_required(parse_socket_address)?,
             public_url: read("PUBLIC_URL", "an origin such as https://vouchmint.example")
-                .require(parse_origin)?,
-            secret_key: read("SECRET_KEY", "at least 32 characters").require(SecretKey::new)?,
+                .parse_required(parse_origin)?,
+            secret_key: read("SECRET_KEY", "at least 32 characters")
+                .parse_required(SecretKey::new)?,
             smtp_url: read("SMTP_URL", "smtp://host:port or smtps://user:password@host")
-                .require(|text| parse_url(text, &["smtp", "smtps"]))?,
+                .parse_required(|text| parse_url(text, &["smtp", "smtps"]))?,
             mail_from: read("MAIL_FROM", "an email address, or Name <address>")
-                .require(parse_value)?,
+                .parse_required(parse_value)?,
             storage_url: read("STORAGE_URL", "file:///directory or s3://bucket")
-                .require(|text| parse_url(text, &["file", "s3"]))?,
+                .parse_required(|text| parse_url(text, &["file", "s3"]))?,
             bank_transfer_instructions: read(
                 "BANK_TRANSFER_INSTRUCTIONS",
                 "the checkout page's text",
             )
-            .require(parse_value)?,
+            .parse_required(parse_value)?,
             latest_app_version: read("LATEST_APP_VERSION", VERSION)
                 .parse_or("1.0.0", parse_version)?,
             min_app_version: read("MIN_APP_VERSION", VERSION).parse_or("1.0.0", parse_version)?,
@@ -155,7 +156,7 @@ impl Variable {
             .transpose()
     }
 
-    fn require<T>(&self, parser: impl Fn(&str) -> Option<T>) -> Result<T, ConfigError> {
+    fn parse_required<T>(&self, parser: impl Fn(&str) -> Option<T>) -> Result<T, ConfigError> {
         self.parse(parser)?
             .ok_or_else(|| self.create_missing_error())
     }

@@ -113,7 +113,7 @@ impl TestApp {
     pub async fn run_command(&self, arguments: &[&str]) -> anyhow::Result<String> {
         let command = OperatorCommand::try_parse_from(["vouchmint"].iter().chain(arguments))?;
         let mut output = Vec::new();
-        command.run(&self.state, &mut output).await?;
+        command.run_command(&self.state, &mut output).await?;
         Ok(String::from_utf8(output)?)
     }
 }
