@@ -3,10 +3,10 @@
 use std::collections::HashSet;
 
 use chrono::{DateTime, Utc};
-use sea_orm::sea_query::LockType;
+use sea_orm::sea_query::{LockBehavior, LockType};
 use sea_orm::{
     AccessMode, ColumnTrait, DatabaseConnection, DatabaseTransaction, EntityTrait, IsolationLevel,
-    QueryFilter, QueryOrder, QuerySelect, TransactionTrait,
+    QueryFilter, QueryOrder, QuerySelect, Select, TransactionTrait,
 };
 use uuid::Uuid;
 
@@ -45,13 +45,15 @@ impl AppTransaction {
     }
 
     pub async fn lock_brands(&self, brand_ids: Vec<Uuid>) -> ApiResult<Vec<brand::Model>> {
-        let brands = brand::Entity::find()
-            .filter(brand::Column::Id.eq_any(brand_ids))
-            .order_by_asc(brand::Column::Id)
-            .lock(LockType::NoKeyUpdate)
-            .all(&self.db)
-            .await?;
-        Ok(brands)
+        let select = select_brands(brand_ids).lock(LockType::NoKeyUpdate);
+        Ok(select.all(&self.db).await?)
+    }
+
+    /// Like `lock_brands`, but omits the brands that another transaction has locked.
+    pub async fn try_lock_brands(&self, brand_ids: Vec<Uuid>) -> ApiResult<Vec<brand::Model>> {
+        let select = select_brands(brand_ids)
+            .lock_with_behavior(LockType::NoKeyUpdate, LockBehavior::SkipLocked);
+        Ok(select.all(&self.db).await?)
     }
 
     pub async fn lock_brand(&self, brand_id: Uuid) -> ApiResult<brand::Model> {
@@ -80,6 +82,12 @@ impl AppTransaction {
         }
         Ok(())
     }
+}
+
+fn select_brands(brand_ids: Vec<Uuid>) -> Select<brand::Entity> {
+    brand::Entity::find()
+        .filter(brand::Column::Id.eq_any(brand_ids))
+        .order_by_asc(brand::Column::Id)
 }
 
 /// Begins a read-only transaction whose queries all see the same committed data.

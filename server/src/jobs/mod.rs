@@ -34,6 +34,7 @@ const JOBS: &[Job] = &[
     define_job!(crate::clicks::roll_up_clicks, Duration::from_millis(100)),
     define_job!(crate::clicks::vacuum_click_batches, Duration::from_secs(5)),
     define_job!(crate::conversions::jobs::process_conversions, Duration::from_millis(200)),
+    define_job!(crate::conversions::jobs::process_skipped_conversions, Duration::from_secs(1)),
     define_job!(crate::billing::update_overdue_plans, Duration::from_secs(5)),
     define_job!(crate::withdrawals::send_due_payouts, Duration::from_secs(1)),
     define_job!(crate::campaigns::payment_record::refresh_payment_records, Duration::from_secs(5)),

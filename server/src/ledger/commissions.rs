@@ -28,7 +28,7 @@ impl LedgerTransaction {
         let mut conversion = conversion::Entity::find_by_id(conversion_id)
             .one(self.db())
             .await?
-            .filter(|conversion| self.brands.contains_key(&conversion.brand_id))
+            .filter(|conversion| self.has_brand_lock(conversion.brand_id))
             .ok_or_else(ApiError::not_found)?;
         if conversion.state == ConversionState::Received {
             self.post_conversions(slice::from_mut(&mut conversion))

@@ -24,15 +24,29 @@ pub struct LedgerTransaction {
 }
 
 impl LedgerTransaction {
+    fn new(transaction: AppTransaction, locked_brands: Vec<brand::Model>) -> Self {
+        Self {
+            transaction,
+            brands: locked_brands
+                .into_iter()
+                .map(|brand| (brand.id, brand))
+                .collect(),
+            promoter_balance_changes: HashMap::new(),
+            changed_campaign_ids: HashSet::new(),
+        }
+    }
+
     pub async fn begin(state: &AppState, brand_ids: Vec<Uuid>) -> ApiResult<Self> {
         let transaction = AppTransaction::begin(state).await?;
         let brands = transaction.lock_brands(brand_ids).await?;
-        Ok(Self {
-            transaction,
-            brands: brands.into_iter().map(|brand| (brand.id, brand)).collect(),
-            promoter_balance_changes: HashMap::new(),
-            changed_campaign_ids: HashSet::new(),
-        })
+        Ok(Self::new(transaction, brands))
+    }
+
+    /// Never waits for a brand's lock. `has_brand_lock` tells which locks it acquired.
+    pub async fn begin_skipping_locked(state: &AppState, brand_ids: Vec<Uuid>) -> ApiResult<Self> {
+        let transaction = AppTransaction::begin(state).await?;
+        let brands = transaction.try_lock_brands(brand_ids).await?;
+        Ok(Self::new(transaction, brands))
     }
 
     /// Locks the brands of the conversions that match `condition`.
@@ -58,6 +72,10 @@ impl LedgerTransaction {
             self.update_promoter_balances().await?;
         }
         self.transaction.commit().await
+    }
+
+    pub fn has_brand_lock(&self, brand_id: Uuid) -> bool {
+        self.brands.contains_key(&brand_id)
     }
 
     pub(super) fn get_locked_brand(&self, brand_id: Uuid) -> ApiResult<&brand::Model> {

@@ -1,4 +1,5 @@
 mod approval;
 mod budget;
 mod lists;
+mod locked_brands;
 mod voiding;
