@@ -37,6 +37,7 @@ export interface Tracking {
 
 export interface CampaignRow extends CampaignFields {
   brand: Brand;
+  requestId: string | null;
   tracking: Tracking;
 }
 

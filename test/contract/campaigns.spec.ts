@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createApprovedConversion,
   createPendingConversion,
@@ -47,6 +49,18 @@ for (const [field, value] of Object.entries(INVALID_FIELDS)) {
     await expectFieldError(scenario.createCampaign(owner, { [field]: value }), field);
   });
 }
+
+test('a repeated requestId replaces the fields of its draft', async ({ scenario }) => {
+  const owner = await scenario.createBrandOwner();
+  const requestId = randomUUID();
+  const { id } = await scenario.createCampaign(owner, { requestId, budgetCap: '100' });
+
+  await scenario.createCampaign(owner, { requestId, title: 'Summer sale' });
+
+  expect((await owner.api.get('/me/campaigns')).items).toMatchObject([
+    { id, title: 'Summer sale', budgetCap: null },
+  ]);
+});
 
 test('creating a campaign needs a plan', async ({ scenario }) => {
   const owner = await scenario.createBrandOwner({ hasPlan: false });

@@ -1,9 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { Decimal } from 'decimal.js';
-
 import type { Brand, Campaign } from '@/api/types';
-import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { matchesSearch } from '@/utils/search';
 
 import {
@@ -15,13 +10,8 @@ import {
   requireVisibleCampaign,
   type ResourceRequest,
 } from '../access';
-import {
-  archiveCampaign,
-  enforceBudget,
-  generateSecret,
-  isBudgetReached,
-  pauseCampaign,
-} from '../domain/campaigns';
+import { applyChanges, buildEmptyDraft, editCampaign, getDefaultFields } from '../campaignFields';
+import { archiveCampaign, isBudgetReached, pauseCampaign } from '../domain/campaigns';
 import { announceCampaignChange } from '../domain/notifications';
 import {
   getCampaignTotals,
@@ -29,16 +19,13 @@ import {
   listBrandConversions,
   listCompletedFundings,
 } from '../domain/statistics';
-import { refuseField, refuseRequest } from '../errors';
+import { refuseRequest } from '../errors';
 import { createPage, markCreated, type BaseRequest, type Handlers } from '../http';
 import { toPublicBrand } from '../responses';
 import type { CampaignRow } from '../state';
-import { isDecimal, parsePositiveAmount, parseText, parseUrl } from '../validation';
-
-const FIELDS_FIXED_AT_PUBLICATION = ['commissionType', 'currency'] as const;
 
 function toCampaign(request: BaseRequest, campaign: CampaignRow): Campaign {
-  const { brand, tracking, budgetCap, pauseReason, ...fields } = campaign;
+  const { brand, requestId, tracking, budgetCap, pauseReason, ...fields } = campaign;
   const isOwner = brand.ownerId === requireUser(request).id;
   return {
     ...fields,
@@ -46,33 +33,6 @@ function toCampaign(request: BaseRequest, campaign: CampaignRow): Campaign {
     paymentRecord: getPaymentRecord(request.state, campaign),
     linkId: listOwnLinks(request).find((link) => link.campaign === campaign)?.id ?? null,
     ...(isOwner && { budgetCap, pauseReason, totals: getCampaignTotals(request.state, campaign) }),
-  };
-}
-
-function parsePercent(field: string, input: string): string {
-  const percent = new Decimal(isDecimal(input) ? input : 0);
-  if (percent.isZero() || percent.gt(100))
-    refuseField(field, 'Enter a percent above 0 and up to 100.');
-  return percent.toFixed();
-}
-
-/** Returns a validated and normalized copy of `campaign` with `changes` applied. */
-function applyChanges(campaign: CampaignRow, changes: object): CampaignRow {
-  const result = { ...campaign, ...changes };
-  const { currency, budgetCap, destinationUrl } = result;
-  for (const field of FIELDS_FIXED_AT_PUBLICATION) {
-    if (campaign.publishedAt && result[field] !== campaign[field])
-      refuseField(field, 'This can’t change after publishing.');
-  }
-  if (!destinationUrl && !result.acceptsLinkCodes)
-    refuseField('destinationUrl', 'This field is required.');
-  const parseCommission = result.commissionType === 'percent' ? parsePercent : parsePositiveAmount;
-  return {
-    ...result,
-    title: parseText('title', result.title, 3, 80),
-    destinationUrl: parseUrl('destinationUrl', destinationUrl),
-    commissionValue: parseCommission('commissionValue', result.commissionValue, currency),
-    budgetCap: budgetCap === null ? null : parsePositiveAmount('budgetCap', budgetCap, currency),
   };
 }
 
@@ -113,35 +73,15 @@ export const campaignHandlers: Handlers = {
     const { state, body } = request;
     const brand = requireBrand(request);
     if (!hasPlan(brand)) refuseRequest('plan_required');
-    const defaults: CampaignRow = {
-      id: randomUUID(),
-      brandId: brand.id,
-      brand,
-      title: '',
-      description: '',
-      terms: null,
-      destinationUrl: null,
-      category: brand.category,
-      conversionEvent: 'signup',
-      commissionType: 'percent',
-      commissionValue: '',
-      currency: requireUser(request).currency ?? DEFAULT_CURRENCY,
-      cookieDays: 30,
-      holdDays: 14,
-      budgetCap: null,
-      acceptsLinkCodes: false,
-      status: 'draft',
-      pauseReason: null,
-      publishedAt: null,
-      createdAt: state.now,
-      tracking: {
-        secret: generateSecret(),
-        previousSecret: null,
-        wrongSecretSeenAt: null,
-        log: [],
-      },
-    };
-    const campaign = applyChanges(defaults, body);
+    const existingCampaign = listOwnCampaigns(request).find(
+      ({ requestId }) => requestId && requestId === body.requestId,
+    );
+    if (existingCampaign) {
+      editCampaign(state, existingCampaign, { ...getDefaultFields(request, brand), ...body });
+      return markCreated(request, toCampaign(request, existingCampaign));
+    }
+
+    const campaign = applyChanges(buildEmptyDraft(request, brand), body);
     state.campaigns.unshift(campaign);
     announceCampaignChange(state, campaign);
     return markCreated(request, toCampaign(request, campaign));
@@ -169,24 +109,8 @@ export const campaignHandlers: Handlers = {
   'GET /campaigns/{id}': (request) => toCampaign(request, requireVisibleCampaign(request)),
 
   'PATCH /campaigns/{id}': (request) => {
-    const { state, body } = request;
-    const campaign = requireEditableCampaign(request);
-    const previousValue = campaign.commissionValue;
-    const { commissionType, commissionValue, currency } = Object.assign(
-      campaign,
-      applyChanges(campaign, body),
-    );
-    const details =
-      commissionType === 'percent'
-        ? { percent: commissionValue }
-        : { amount: commissionValue, currency };
-    announceCampaignChange(
-      state,
-      campaign,
-      commissionValue === previousValue ? undefined : 'commission_changed',
-      details,
-    );
-    enforceBudget(state, campaign);
+    const campaign = requireOwnCampaign(request);
+    editCampaign(request.state, campaign, request.body);
     return toCampaign(request, campaign);
   },
 

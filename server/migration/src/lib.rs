@@ -21,6 +21,7 @@ pub const MIGRATIONS: &[SqlMigration] = &[
     include_migration!("m0005_payments"),
     include_migration!("m0006_ledger"),
     include_migration!("m0007_notifications"),
+    include_migration!("m0008_campaign_request_ids"),
 ];
 
 #[derive(Clone, Copy)]

@@ -34,6 +34,8 @@ pub struct CampaignListQuery {
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateCampaignRequest {
+    /// Idempotency key: a repeat replaces the fields of the campaign that it first created.
+    pub request_id: Option<Uuid>,
     /// 3 to 80 characters.
     pub title: String,
     /// At most 2,000 characters.

@@ -32,6 +32,7 @@ pub fn build_draft(
     let draft = campaign::Model {
         id: Uuid::now_v7(),
         brand_id: brand.id,
+        request_id: request.request_id,
         title: request.title,
         description: request.description.unwrap_or_default(),
         terms: request.terms,
@@ -66,14 +67,7 @@ pub fn apply_changes(
     brand: &brand::Model,
     campaign: campaign::Model,
 ) -> ApiResult<campaign::Model> {
-    if campaign.published_at.is_some() {
-        require_unchanged(
-            "commissionType",
-            request.commission_type,
-            campaign.commission_type,
-        )?;
-        require_unchanged("currency", request.currency, campaign.currency)?;
-    }
+    check_fixed_fields(&campaign, request.commission_type, request.currency)?;
     let commission_value = parse_optional_decimal("commissionValue", request.commission_value)?;
     let budget_cap = match request.budget_cap {
         Some(input) => parse_optional_decimal("budgetCap", input)?,
@@ -100,6 +94,31 @@ pub fn apply_changes(
         ..campaign
     };
     validate_campaign(changed_campaign, brand)
+}
+
+/// Returns `campaign` with every editable field taken from a result of `build_draft`.
+pub fn replace_fields(
+    campaign: campaign::Model,
+    draft: campaign::Model,
+) -> ApiResult<campaign::Model> {
+    check_fixed_fields(&campaign, Some(draft.commission_type), Some(draft.currency))?;
+    Ok(campaign::Model {
+        title: draft.title,
+        description: draft.description,
+        terms: draft.terms,
+        destination_url: draft.destination_url,
+        category: draft.category,
+        conversion_event: draft.conversion_event,
+        commission_type: draft.commission_type,
+        commission_value: draft.commission_value,
+        currency: draft.currency,
+        cookie_days: draft.cookie_days,
+        hold_days: draft.hold_days,
+        budget_cap: draft.budget_cap,
+        accepts_link_codes: draft.accepts_link_codes,
+        search_text: draft.search_text,
+        ..campaign
+    })
 }
 
 /// Returns the campaign in its stored form. Unchanged fields are checked too, because a new
@@ -165,6 +184,18 @@ fn validate_day_count(
     Err(ApiError::invalid_field(field, "days_out_of_range")
         .with_argument("min", range.start())
         .with_argument("max", range.end()))
+}
+
+fn check_fixed_fields(
+    campaign: &campaign::Model,
+    commission_type: Option<CommissionType>,
+    currency: Option<Currency>,
+) -> ApiResult<()> {
+    if campaign.published_at.is_some() {
+        require_unchanged("commissionType", commission_type, campaign.commission_type)?;
+        require_unchanged("currency", currency, campaign.currency)?;
+    }
+    Ok(())
 }
 
 fn require_unchanged<T: PartialEq>(

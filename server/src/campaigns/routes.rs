@@ -46,7 +46,9 @@ async fn list_campaigns(
         .map(Json)
 }
 
-/// Creates a draft. Refused with `plan_required` unless the plan is active or in grace.
+/// Creates a draft, once per `requestId`.
+///
+/// Refused with `plan_required` unless the plan is active or in grace.
 #[utoipa::path(
     post,
     path = "/campaigns",

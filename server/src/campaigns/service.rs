@@ -36,7 +36,7 @@ pub async fn get_owned_campaign(
         .ok_or_else(ApiError::not_found)
 }
 
-/// Returns the id of the new draft.
+/// Returns the id of the new draft, or of the campaign that already has the `request_id`.
 pub async fn create_campaign(
     state: &AppState,
     brand_id: Uuid,
@@ -44,29 +44,19 @@ pub async fn create_campaign(
 ) -> ApiResult<Uuid> {
     let (transaction, brand) = begin_change(state, brand_id).await?;
     require_plan(&brand)?;
-    let db = transaction.db();
-    let owner = get_user(db, brand.owner_id).await?;
+    let owner = get_user(transaction.db(), brand.owner_id).await?;
     let draft = fields::build_draft(request, &brand, owner.currency, transaction.now())?;
 
-    let campaign = draft.into_active_model().insert(db).await?;
-    insert_terms(&transaction, &campaign).await?;
-    campaign_click_total::ActiveModel {
-        campaign_id: Set(campaign.id),
-        ..Default::default()
+    if let Some(previous) = lock_by_request_id(&transaction, brand_id, draft.request_id).await? {
+        require_not_archived(&previous)?;
+        // The user can have edited the form between the attempts.
+        let changes = fields::replace_fields(previous.clone(), draft)?;
+        commit_edit(state, transaction, &previous, changes).await?;
+        return Ok(previous.id);
     }
-    .insert(db)
-    .await?;
-    campaign_commission_total::ActiveModel {
-        campaign_id: Set(campaign.id),
-        ..Default::default()
-    }
-    .insert(db)
-    .await?;
-    payment_record::build_empty_record(&campaign)
-        .insert(db)
-        .await?;
+    let campaign_id = insert_draft(&transaction, draft).await?;
     transaction.commit().await?;
-    Ok(campaign.id)
+    Ok(campaign_id)
 }
 
 pub async fn update_campaign(
@@ -75,41 +65,11 @@ pub async fn update_campaign(
     campaign_id: Uuid,
     request: UpdateCampaignRequest,
 ) -> ApiResult<()> {
-    let (mut transaction, brand) = begin_change(state, brand_id).await?;
+    let (transaction, brand) = begin_change(state, brand_id).await?;
     let previous = lock_campaign(&transaction, brand_id, campaign_id).await?;
-    if previous.status == CampaignStatus::Archived {
-        return Err(ApiError::conflict("campaign_archived"));
-    }
+    require_not_archived(&previous)?;
     let changes = fields::apply_changes(request, &brand, previous.clone())?;
-    let campaign = changes
-        .into_active_model()
-        .reset_all()
-        .update(transaction.db())
-        .await?;
-
-    let has_new_commission = campaign.commission_value != previous.commission_value;
-    if has_new_commission
-        || campaign.cookie_days != previous.cookie_days
-        || campaign.hold_days != previous.hold_days
-    {
-        insert_terms(&transaction, &campaign).await?;
-    }
-    if campaign.currency != previous.currency {
-        payment_record::build_empty_record(&campaign)
-            .update(transaction.db())
-            .await?;
-    }
-    let notification_kind = has_new_commission.then_some(NotificationKind::CommissionChanged);
-    announce_change(&mut transaction, &campaign, notification_kind).await?;
-    if campaign.budget_cap != previous.budget_cap {
-        enforce_budgets(&mut transaction, vec![campaign.id]).await?;
-    }
-    transaction.commit().await?;
-
-    if campaign.destination_url != previous.destination_url {
-        state.link_cache.clear();
-    }
-    Ok(())
+    commit_edit(state, transaction, &previous, changes).await
 }
 
 pub async fn publish_campaign(
@@ -170,6 +130,66 @@ async fn begin_change(
     Ok((transaction, brand))
 }
 
+async fn insert_draft(transaction: &AppTransaction, draft: campaign::Model) -> ApiResult<Uuid> {
+    let db = transaction.db();
+    let campaign = draft.into_active_model().insert(db).await?;
+    insert_terms(transaction, &campaign).await?;
+    campaign_click_total::ActiveModel {
+        campaign_id: Set(campaign.id),
+        ..Default::default()
+    }
+    .insert(db)
+    .await?;
+    campaign_commission_total::ActiveModel {
+        campaign_id: Set(campaign.id),
+        ..Default::default()
+    }
+    .insert(db)
+    .await?;
+    payment_record::build_empty_record(&campaign)
+        .insert(db)
+        .await?;
+    Ok(campaign.id)
+}
+
+/// Stores `changes` over `previous`, and applies them to the terms, the budget and the links.
+async fn commit_edit(
+    state: &AppState,
+    mut transaction: AppTransaction,
+    previous: &campaign::Model,
+    changes: campaign::Model,
+) -> ApiResult<()> {
+    let campaign = changes
+        .into_active_model()
+        .reset_all()
+        .update(transaction.db())
+        .await?;
+
+    let has_new_commission = campaign.commission_value != previous.commission_value;
+    if has_new_commission
+        || campaign.cookie_days != previous.cookie_days
+        || campaign.hold_days != previous.hold_days
+    {
+        insert_terms(&transaction, &campaign).await?;
+    }
+    if campaign.currency != previous.currency {
+        payment_record::build_empty_record(&campaign)
+            .update(transaction.db())
+            .await?;
+    }
+    let notification_kind = has_new_commission.then_some(NotificationKind::CommissionChanged);
+    announce_change(&mut transaction, &campaign, notification_kind).await?;
+    if campaign.budget_cap != previous.budget_cap {
+        enforce_budgets(&mut transaction, vec![campaign.id]).await?;
+    }
+    transaction.commit().await?;
+
+    if campaign.destination_url != previous.destination_url {
+        state.link_cache.clear();
+    }
+    Ok(())
+}
+
 /// Postbacks set `wrong_secret_seen_at` without the brand's lock, so the row needs its own.
 async fn lock_campaign(
     transaction: &AppTransaction,
@@ -183,8 +203,32 @@ async fn lock_campaign(
         .ok_or_else(ApiError::not_found)
 }
 
+async fn lock_by_request_id(
+    transaction: &AppTransaction,
+    brand_id: Uuid,
+    request_id: Option<Uuid>,
+) -> ApiResult<Option<campaign::Model>> {
+    let Some(request_id) = request_id else {
+        return Ok(None);
+    };
+    let campaign = campaign::Entity::find()
+        .filter(campaign::Column::BrandId.eq(brand_id))
+        .filter(campaign::Column::RequestId.eq(request_id))
+        .lock(LockType::NoKeyUpdate)
+        .one(transaction.db())
+        .await?;
+    Ok(campaign)
+}
+
 fn select_owned_campaign(brand_id: Uuid, campaign_id: Uuid) -> Select<campaign::Entity> {
     campaign::Entity::find_by_id(campaign_id).filter(campaign::Column::BrandId.eq(brand_id))
+}
+
+fn require_not_archived(campaign: &campaign::Model) -> ApiResult<()> {
+    if campaign.status == CampaignStatus::Archived {
+        return Err(ApiError::conflict("campaign_archived"));
+    }
+    Ok(())
 }
 
 fn require_plan(brand: &brand::Model) -> ApiResult<()> {

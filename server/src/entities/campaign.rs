@@ -11,6 +11,7 @@ pub struct Model {
     #[sea_orm(primary_key, auto_increment = false)]
     pub id: Uuid,
     pub brand_id: Uuid,
+    pub request_id: Option<Uuid>,
     pub title: String,
     pub description: String,
     pub terms: Option<String>,

@@ -11,7 +11,7 @@ describe('a new campaign', () => {
     const app = await renderApp({ server, user, route: '/editor' });
     await enterText('Title', 'Spring sale');
     await enterText('Commission', '12');
-    return app;
+    return { ...app, owner: user };
   }
 
   async function publishAndWait() {
@@ -132,6 +132,22 @@ describe('a new campaign', () => {
     const restoreRoute = server.failRoute('POST /campaigns/{id}/publish');
     await pressButton('Publish');
     await screen.findByText('Saved, but not published');
+    restoreRoute();
+
+    await enterText('Title', 'Summer sale');
+    await publishAndWait();
+
+    expect(server.state.campaigns).toMatchObject([{ title: 'Summer sale', status: 'active' }]);
+  });
+
+  test('a retry after a lost response stores the edits in one campaign', async () => {
+    const { server, owner } = await fillNewCampaign();
+    const restoreRoute = server.overrideRoute('POST /campaigns', async (request) => {
+      await owner.api.post('/campaigns', { body: await request.json() });
+      throw new TypeError('fetch failed');
+    });
+    await pressButton('Publish');
+    await screen.findByText(/We can’t reach Vouchmint/);
     restoreRoute();
 
     await enterText('Title', 'Summer sale');

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { type FormikProps, useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,6 +36,8 @@ export function useCampaignForm(
   const { publishCampaign } = usePublishCampaign();
   const [action, setAction] = useState<SubmitAction>('save');
   const [publishError, setPublishError] = useState<unknown>();
+  // A failed create may have been stored, so every attempt has the same idempotency key.
+  const [requestId] = useState(randomUUID);
 
   // After a create, later submissions update that draft instead of creating another.
   const campaign = existingCampaign ?? createMutation.data;
@@ -50,7 +53,7 @@ export function useCampaignForm(
               id: campaign.id,
               ...buildUpdateRequest(values, form.initialValues),
             })
-          : await createMutation.mutateAsync(buildCreateRequest(values));
+          : await createMutation.mutateAsync({ ...buildCreateRequest(values), requestId });
       } catch (error) {
         showFormError(error, values, helpers);
         return;

@@ -1,25 +1,13 @@
 use serde_json::json;
 use test_support::{CampaignBuilder, TestApp, assert_json_includes};
 
+use super::build_non_default_fields;
+
 #[tokio::test]
 async fn every_field_of_a_draft_can_change() {
     let app = TestApp::start().await;
     let campaign = CampaignBuilder::new().create_draft(&app).await;
-    let changes = json!({
-        "title": "Winter sale",
-        "description": "Line one\nLine two",
-        "terms": "No paid search",
-        "destinationUrl": "https://shop.example/winter",
-        "category": "app",
-        "conversionEvent": "install",
-        "commissionType": "fixed",
-        "commissionValue": "500",
-        "currency": "JPY",
-        "cookieDays": 1,
-        "holdDays": 0,
-        "budgetCap": "100000",
-        "acceptsLinkCodes": true,
-    });
+    let changes = build_non_default_fields();
 
     let response = campaign.update(changes.clone()).await;
 
