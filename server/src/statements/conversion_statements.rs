@@ -2,11 +2,11 @@ use futures::{Stream, StreamExt, stream};
 use uuid::Uuid;
 
 use super::csv_format::Cell::{self, Empty, Label, Money, Text, Time};
+use super::csv_locale::CsvLocale;
 use super::csv_stream::{CsvColumn, CsvStream, encode_pages, stream_pages};
 use crate::conversions::queries::{ConversionDetails, list_by_parent};
 use crate::entities::conversion::{Column, ConversionState};
 use crate::error::ApiResult;
-use crate::i18n::Language;
 use crate::state::AppState;
 
 type Columns = &'static [CsvColumn<ConversionDetails>];
@@ -62,13 +62,13 @@ const TRAILING_COLUMNS: Columns = &[
 pub fn stream_promoter_conversions(
     state: AppState,
     promoter_id: Uuid,
-    language: Language,
+    locale: CsvLocale,
 ) -> CsvStream {
     let pages = stream_conversions(state, Column::PromoterId, promoter_id);
     encode_pages(
         pages,
         [LEADING_COLUMNS, COLUMNS_FOR_PROMOTER, TRAILING_COLUMNS].concat(),
-        language,
+        locale,
     )
 }
 
@@ -76,14 +76,14 @@ pub fn stream_promoter_conversions(
 pub fn stream_brand_conversions(
     state: AppState,
     campaign_ids: Vec<Uuid>,
-    language: Language,
+    locale: CsvLocale,
 ) -> CsvStream {
     let pages = stream::iter(campaign_ids)
         .flat_map(move |id| stream_conversions(state.clone(), Column::CampaignId, id));
     encode_pages(
         pages,
         [LEADING_COLUMNS, COLUMNS_FOR_BRAND, TRAILING_COLUMNS].concat(),
-        language,
+        locale,
     )
 }
 

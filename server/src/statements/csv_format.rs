@@ -4,8 +4,8 @@ use chrono::{DateTime, Utc};
 use csv::{Terminator, WriterBuilder};
 use rust_decimal::Decimal;
 
+use super::csv_locale::CsvLocale;
 use crate::error::{ApiError, ApiResult};
-use crate::i18n::Language;
 use crate::money::{Amount, Currency};
 
 /// Without it, Excel reads the file in the system's legacy code page.
@@ -25,15 +25,15 @@ pub enum Cell {
 }
 
 impl Cell {
-    fn into_field(self, language: Language) -> String {
+    fn into_field(self, locale: CsvLocale) -> String {
         match self {
             Self::Empty => String::new(),
             Self::Text(text) if is_formula(&text) || is_lossy_number(&text) => format!("'{text}"),
             Self::Text(text) => text,
-            Self::Label(key) => language.translate(&format!("statements.{key}")),
+            Self::Label(key) => locale.language.translate(&format!("statements.{key}")),
             Self::Money(amount, currency) => {
                 let amount = Amount::new(amount, currency).to_string();
-                if language.uses_decimal_comma() {
+                if locale.uses_decimal_comma {
                     amount.replace('.', ",")
                 } else {
                     amount
@@ -46,20 +46,14 @@ impl Cell {
 
 pub fn encode_records(
     records: impl IntoIterator<Item = Vec<Cell>>,
-    language: Language,
+    locale: CsvLocale,
 ) -> ApiResult<Vec<u8>> {
-    // Where the comma is the decimal separator, Excel splits columns only at semicolons.
-    let delimiter = if language.uses_decimal_comma() {
-        b';'
-    } else {
-        b','
-    };
     let mut writer = WriterBuilder::new()
-        .delimiter(delimiter)
+        .delimiter(locale.delimiter)
         .terminator(Terminator::CRLF)
         .from_writer(Vec::new());
     for record in records {
-        let fields = record.into_iter().map(|cell| cell.into_field(language));
+        let fields = record.into_iter().map(|cell| cell.into_field(locale));
         writer.write_record(fields).map_err(ApiError::internal)?;
     }
     writer.into_inner().map_err(ApiError::internal)
@@ -80,9 +74,10 @@ fn is_lossy_number(text: &str) -> bool {
 #[cfg(test)]
 mod tests {
     use super::*;
+    use crate::i18n::Language;
 
     fn format_text(text: &str) -> String {
-        Cell::Text(text.to_owned()).into_field(Language::English)
+        Cell::Text(text.to_owned()).into_field(CsvLocale::new(Language::English, None))
     }
 
     #[test]

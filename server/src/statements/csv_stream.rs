@@ -2,8 +2,8 @@ use futures::stream::{self, BoxStream};
 use futures::{Stream, StreamExt, TryStreamExt};
 
 use super::csv_format::{BYTE_ORDER_MARK, Cell, encode_records};
+use super::csv_locale::CsvLocale;
 use crate::error::ApiResult;
-use crate::i18n::Language;
 use crate::pagination::{Page, PageQuery};
 
 const ROWS_PER_PAGE: u64 = 1000;
@@ -37,7 +37,7 @@ where
 pub fn encode_pages<Row: 'static>(
     pages: impl Stream<Item = ApiResult<Vec<Row>>> + Send + 'static,
     columns: Vec<CsvColumn<Row>>,
-    language: Language,
+    locale: CsvLocale,
 ) -> CsvStream {
     let headings = columns
         .iter()
@@ -45,7 +45,7 @@ pub fn encode_pages<Row: 'static>(
         .collect();
     let preamble = [
         Ok(BYTE_ORDER_MARK.to_vec()),
-        encode_records([headings], language),
+        encode_records([headings], locale),
     ];
     let records = pages.map(move |rows| {
         let read_record = |row: Row| {
@@ -54,7 +54,7 @@ pub fn encode_pages<Row: 'static>(
                 .map(|(_, read_cell)| read_cell(&row))
                 .collect()
         };
-        encode_records(rows?.into_iter().map(read_record), language)
+        encode_records(rows?.into_iter().map(read_record), locale)
     });
     stream::iter(preamble)
         .chain(records)

@@ -6,7 +6,7 @@ use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use crate::i18n::Language;
+use super::csv_locale::CsvLocale;
 use crate::secret_key::SecretKey;
 
 const SIGNATURE_PURPOSE: &str = "statement_download";
@@ -14,7 +14,7 @@ const SIGNATURE_PURPOSE: &str = "statement_download";
 #[derive(Serialize, Deserialize)]
 pub struct Download {
     pub scope: StatementScope,
-    pub language: Language,
+    pub locale: CsvLocale,
     /// Revoking this session also revokes the URL.
     pub session_id: Uuid,
     pub expires_at: DateTime<Utc>,

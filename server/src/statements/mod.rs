@@ -2,6 +2,7 @@
 
 mod conversion_statements;
 mod csv_format;
+mod csv_locale;
 mod csv_stream;
 mod download;
 pub mod dto;

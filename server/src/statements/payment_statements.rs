@@ -4,11 +4,11 @@ use sea_orm::{ActiveEnum, FromQueryResult};
 use uuid::Uuid;
 
 use super::csv_format::Cell::{Empty, Label, Money, Text, Time};
+use super::csv_locale::CsvLocale;
 use super::csv_stream::{CsvColumn, CsvStream, encode_pages, stream_pages};
 use crate::database::build_statement;
 use crate::entities::withdrawal;
 use crate::error::ApiResult;
-use crate::i18n::Language;
 use crate::money::Currency;
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
@@ -73,18 +73,18 @@ struct FundingRow {
     reference: String,
 }
 
-pub fn stream_withdrawals(state: AppState, promoter_id: Uuid, language: Language) -> CsvStream {
+pub fn stream_withdrawals(state: AppState, promoter_id: Uuid, locale: CsvLocale) -> CsvStream {
     let pages = stream_pages(move |page_query| {
         let state = state.clone();
         async move { list_withdrawals(&state, promoter_id, &page_query).await }
     });
-    encode_pages(pages, WITHDRAWAL_COLUMNS.to_vec(), language)
+    encode_pages(pages, WITHDRAWAL_COLUMNS.to_vec(), locale)
 }
 
-pub fn stream_fundings(state: AppState, brand_id: Uuid, language: Language) -> CsvStream {
+pub fn stream_fundings(state: AppState, brand_id: Uuid, locale: CsvLocale) -> CsvStream {
     let pages =
         stream_pages(move |page_query| list_funding_rows(state.clone(), brand_id, page_query));
-    encode_pages(pages, FUNDING_COLUMNS.to_vec(), language)
+    encode_pages(pages, FUNDING_COLUMNS.to_vec(), locale)
 }
 
 async fn list_funding_rows(

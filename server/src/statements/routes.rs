@@ -22,7 +22,7 @@ pub fn router() -> OpenApiRouter<AppState> {
 
 /// Returns a short-lived download URL for a CSV statement.
 ///
-/// `Accept-Language` sets the headings, the delimiter and the decimal separator.
+/// `Accept-Language` sets the headings. The caller's country sets the separators.
 #[utoipa::path(
     post,
     path = "/statements",

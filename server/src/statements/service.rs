@@ -3,6 +3,7 @@ use sea_orm::{ColumnTrait, EntityTrait, QueryFilter, QueryOrder, QuerySelect, Qu
 use uuid::Uuid;
 
 use super::conversion_statements::{stream_brand_conversions, stream_promoter_conversions};
+use super::csv_locale::CsvLocale;
 use super::csv_stream::CsvStream;
 use super::download::{Download, StatementScope};
 use super::dto::{CreateStatementRequest, StatementKind, StatementResponse};
@@ -12,6 +13,7 @@ use crate::entities::campaign;
 use crate::error::{ApiError, ApiResult};
 use crate::i18n::Language;
 use crate::state::AppState;
+use crate::users::service::get_user;
 
 const URL_LIFETIME: TimeDelta = TimeDelta::minutes(5);
 
@@ -26,9 +28,10 @@ pub async fn create_download_url(
     language: Language,
     request: CreateStatementRequest,
 ) -> ApiResult<StatementResponse> {
+    let country = get_user(&state.db, user.user_id).await?.country;
     let download = Download {
         scope: authorize_scope(state, user, request).await?,
-        language,
+        locale: CsvLocale::new(language, country.as_deref()),
         session_id: user.session_id,
         expires_at: state.clock.now() + URL_LIFETIME,
     };
@@ -51,12 +54,12 @@ pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<Option<S
         return Ok(None);
     }
 
-    let language = download.language;
+    let locale = download.locale;
     let state = state.clone();
     let (subject, content) = match download.scope {
         StatementScope::PromoterConversions { promoter_id } => (
             "commissions",
-            stream_promoter_conversions(state, promoter_id, language),
+            stream_promoter_conversions(state, promoter_id, locale),
         ),
         StatementScope::BrandConversions {
             brand_id,
@@ -65,15 +68,15 @@ pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<Option<S
             let campaign_ids = list_campaign_ids(&state, brand_id, campaign_id).await?;
             (
                 "conversions",
-                stream_brand_conversions(state, campaign_ids, language),
+                stream_brand_conversions(state, campaign_ids, locale),
             )
         }
         StatementScope::Withdrawals { promoter_id } => (
             "withdrawals",
-            stream_withdrawals(state, promoter_id, language),
+            stream_withdrawals(state, promoter_id, locale),
         ),
         StatementScope::Fundings { brand_id } => {
-            ("funding", stream_fundings(state, brand_id, language))
+            ("funding", stream_fundings(state, brand_id, locale))
         }
     };
     let name = format!("vouchmint-{subject}-{}.csv", now.date_naive());

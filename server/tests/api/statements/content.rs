@@ -7,19 +7,7 @@ use serde_json::json;
 use test_support::{CampaignBuilder, TestApp, TestReferral, assert_json_includes};
 use vouchmint::fundings::refunds::{NewRefund, refund_funds};
 
-use super::{create_url, download_rows, download_text, parse_rows};
-
-/// Returns an app with one pending sale of 50.00 at 12%, whose order reference is `ORDER-1`.
-async fn start_with_sale() -> (TestApp, TestReferral) {
-    let app = TestApp::start().await;
-    let referral = app.create_referral(CampaignBuilder::new()).await;
-    app.clock.freeze_at("2026-06-10T12:30:00Z".parse().unwrap());
-    referral
-        .send_postback(json!({ "orderRef": "ORDER-1" }))
-        .await
-        .assert_status(201);
-    (app, referral)
-}
+use super::{create_url, download_rows, download_text, parse_rows, start_with_sale};
 
 async fn start_with_sales_in_two_campaigns() -> (TestApp, TestReferral) {
     let (app, referral) = start_with_sale().await;
@@ -28,39 +16,6 @@ async fn start_with_sales_in_two_campaigns() -> (TestApp, TestReferral) {
         .with_title("Second");
     app.create_referral(builder).await.record_sale().await;
     (app, referral)
-}
-
-async fn get_promoter_cell(display_name: &str) -> serde_json::Value {
-    let (app, referral) = start_with_sale().await;
-    referral
-        .link
-        .promoter
-        .patch("/me", json!({ "displayName": display_name }))
-        .await
-        .assert_status(200);
-    download_rows(&app, &referral.campaign.owner, "brand_conversions").await[0]["Promoter"].take()
-}
-
-#[tokio::test]
-async fn file_is_a_utf8_attachment_with_a_byte_order_mark() {
-    let app = TestApp::start().await;
-    let url = create_url(
-        &*app.create_promoter().await,
-        json!({ "kind": "withdrawals" }),
-    )
-    .await;
-
-    let response = app.create_client().get(&url).await;
-
-    assert_eq!(
-        response.get_header("content-type"),
-        "text/csv; charset=utf-8"
-    );
-    assert_eq!(
-        response.get_header("content-disposition"),
-        r#"attachment; filename="vouchmint-withdrawals-2026-06-10.csv""#
-    );
-    assert!(response.body.starts_with(b"\xEF\xBB\xBFDate (UTC),Amount,"));
 }
 
 #[tokio::test]
@@ -186,27 +141,6 @@ async fn funding_statement_has_an_amount_only_for_money_that_moved() {
         { "Status": "Completed", "Amount": "100.00" },
     ]);
     assert_json_includes(&rows, &expected);
-}
-
-#[tokio::test]
-async fn japanese_name_with_a_comma_is_intact() {
-    assert_eq!(get_promoter_cell("山田, 花子").await, "山田, 花子");
-}
-
-#[tokio::test]
-async fn name_that_is_a_formula_stays_text() {
-    assert_eq!(get_promoter_cell("=1+1").await, "'=1+1");
-}
-
-#[tokio::test]
-async fn german_statement_uses_semicolons_and_decimal_commas() {
-    let (app, referral) = start_with_sale().await;
-    let client = referral.link.promoter.with_header("accept-language", "de");
-
-    let csv = download_text(&app, &client, "promoter_conversions").await;
-
-    assert!(csv.contains("Datum (UTC);Kampagne;Marke;"), "{csv}");
-    assert!(csv.contains(";50,00;0,00;6,00;USD;Offen;"), "{csv}");
 }
 
 #[tokio::test]

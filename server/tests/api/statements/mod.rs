@@ -1,8 +1,21 @@
 mod access;
 mod content;
+mod format;
 
 use serde_json::{Value, json};
-use test_support::{ApiClient, TestApp};
+use test_support::{ApiClient, CampaignBuilder, TestApp, TestReferral};
+
+/// Returns an app with one pending sale of 50.00 at 12%, whose order reference is `ORDER-1`.
+async fn start_with_sale() -> (TestApp, TestReferral) {
+    let app = TestApp::start().await;
+    let referral = app.create_referral(CampaignBuilder::new()).await;
+    app.clock.freeze_at("2026-06-10T12:30:00Z".parse().unwrap());
+    referral
+        .send_postback(json!({ "orderRef": "ORDER-1" }))
+        .await
+        .assert_status(201);
+    (app, referral)
+}
 
 async fn create_url(client: &ApiClient, request: Value) -> String {
     let statement = client.post("/statements", request).await.json();
