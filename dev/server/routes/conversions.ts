@@ -2,6 +2,7 @@ import type { ConversionStatus, PreviewSaleRequest } from '@/api/types';
 
 import {
   listOwnConversions,
+  listOwnLinks,
   requireBrand,
   requireOwnCampaign,
   requireRow,
@@ -20,7 +21,7 @@ import {
 import { filterByState, OWED_STATES } from '../domain/money';
 import { listBrandConversions, listCampaignConversions } from '../domain/statistics';
 import { refuseField, refuseRequest } from '../errors';
-import { createPage, markCreated, type Handlers } from '../http';
+import { createPage, markCreated, type BaseRequest, type Handlers } from '../http';
 import { toBrandConversion, toPromoterConversion } from '../responses';
 import type { ConversionRow } from '../state';
 import { parsePositiveAmount, parseText } from '../validation';
@@ -32,6 +33,15 @@ function filterByStatus(
   return status
     ? filterByState(conversions, status === 'approved' ? OWED_STATES : [status])
     : conversions;
+}
+
+export function filterOwnConversions(
+  request: BaseRequest,
+  { linkId, status }: { linkId?: string | null; status?: ConversionStatus | null },
+): ConversionRow[] {
+  const link = linkId ? requireRow(listOwnLinks(request), linkId) : undefined;
+  const conversions = listOwnConversions(request).filter((row) => !link || row.link === link);
+  return filterByStatus(conversions, status);
 }
 
 function requireBrandConversion(request: ResourceRequest): ConversionRow {
@@ -63,13 +73,8 @@ export const conversionHandlers: Handlers = {
     return createPage(filterByStatus(conversions, query.status), query, toBrandConversion);
   },
 
-  'GET /conversions': (request) => {
-    const { query } = request;
-    const conversions = listOwnConversions(request).filter(
-      ({ link }) => !query.linkId || link.id === query.linkId,
-    );
-    return createPage(filterByStatus(conversions, query.status), query, toPromoterConversion);
-  },
+  'GET /conversions': (request) =>
+    createPage(filterOwnConversions(request, request.query), request.query, toPromoterConversion),
 
   'POST /conversions/{id}/approve': (request) => {
     const conversion = requireBrandConversion(request);

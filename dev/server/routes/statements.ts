@@ -2,7 +2,6 @@ import type { CreateStatementRequest } from '@/api/types';
 
 import {
   listOwnCampaigns,
-  listOwnConversions,
   listOwnFundings,
   listOwnWithdrawals,
   requireBrand,
@@ -13,6 +12,7 @@ import { listBrandConversions, listCampaignConversions } from '../domain/statist
 import { addTime } from '../domain/time';
 import { markCreated, type BaseRequest, type Handlers } from '../http';
 import type { ConversionRow } from '../state';
+import { filterOwnConversions } from './conversions';
 
 /** The real server's statements have more columns. None of these holds text that needs quoting. */
 const HEADER = ['Date', 'Amount', 'Currency', 'Status'];
@@ -24,12 +24,12 @@ function toRecord({ occurredAt, commission, currency, state }: ConversionRow): s
 
 function listRecords(
   request: BaseRequest,
-  { kind, campaignId }: CreateStatementRequest,
+  { kind, campaignId, linkId, status }: CreateStatementRequest,
 ): string[][] {
   const { state } = request;
   switch (kind) {
     case 'promoter_conversions':
-      return listOwnConversions(request).map(toRecord);
+      return filterOwnConversions(request, { linkId, status }).map(toRecord);
     case 'brand_conversions':
       return campaignId
         ? listCampaignConversions(state, requireRow(listOwnCampaigns(request), campaignId)).map(

@@ -40,7 +40,7 @@ pub struct CampaignConversionsQuery {
     pub status: Option<ConversionStatus>,
 }
 
-#[derive(Debug, Deserialize, IntoParams)]
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct PromoterConversionsQuery {

@@ -1,14 +1,14 @@
 use axum::http::StatusCode;
-use sea_orm::{ColumnTrait, EntityTrait, QueryFilter};
+use sea_orm::EntityTrait;
 use uuid::Uuid;
 
 use super::dto::{ConversionStatus, PromoterConversionsQuery};
 use super::queries::{ConversionDetails, get_details, list_by_parent};
 use crate::campaigns::service::get_owned_campaign;
 use crate::entities::conversion::{self, CancellationCause, Column, ConversionState};
-use crate::entities::link;
 use crate::error::{ApiError, ApiResult};
 use crate::ledger::LedgerTransaction;
+use crate::links::require_own_link;
 use crate::pagination::{Page, PageQuery};
 use crate::state::AppState;
 use crate::validation::validate_multiline_text;
@@ -41,11 +41,8 @@ pub async fn list_promoter_conversions(
 ) -> ApiResult<Page<ConversionDetails>> {
     let (parent_column, parent_id) = match query.link_id {
         Some(link_id) => {
-            let link = link::Entity::find_by_id(link_id)
-                .filter(link::Column::PromoterId.eq(promoter_id))
-                .one(&state.db)
-                .await?;
-            (Column::LinkId, link.ok_or_else(ApiError::not_found)?.id)
+            require_own_link(state, promoter_id, link_id).await?;
+            (Column::LinkId, link_id)
         }
         None => (Column::PromoterId, promoter_id),
     };

@@ -5,3 +5,5 @@ pub mod dto;
 mod join;
 mod queries;
 pub mod routes;
+
+pub use queries::require_own_link;

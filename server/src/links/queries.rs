@@ -93,6 +93,16 @@ pub async fn get_link(
         .ok_or_else(ApiError::not_found)
 }
 
+/// Another promoter's link is 404.
+pub async fn require_own_link(state: &AppState, promoter_id: Uuid, link_id: Uuid) -> ApiResult<()> {
+    link::Entity::find_by_id(link_id)
+        .filter(link::Column::PromoterId.eq(promoter_id))
+        .one(&state.db)
+        .await?
+        .ok_or_else(ApiError::not_found)?;
+    Ok(())
+}
+
 pub async fn list_links(
     state: &AppState,
     promoter_id: Uuid,

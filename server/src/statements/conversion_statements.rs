@@ -4,7 +4,9 @@ use uuid::Uuid;
 use super::csv_format::Cell::{self, Empty, Label, Money, Text, Time};
 use super::csv_locale::CsvLocale;
 use super::csv_stream::{CsvColumn, CsvStream, encode_pages, stream_pages};
+use crate::conversions::dto::PromoterConversionsQuery;
 use crate::conversions::queries::{ConversionDetails, list_by_parent};
+use crate::conversions::service::list_promoter_conversions;
 use crate::entities::conversion::{Column, ConversionState};
 use crate::error::ApiResult;
 use crate::state::AppState;
@@ -62,9 +64,13 @@ const TRAILING_COLUMNS: Columns = &[
 pub fn stream_promoter_conversions(
     state: AppState,
     promoter_id: Uuid,
+    query: PromoterConversionsQuery,
     locale: CsvLocale,
 ) -> CsvStream {
-    let pages = stream_conversions(state, Column::PromoterId, promoter_id);
+    let pages = stream_pages(move |page_query| {
+        let state = state.clone();
+        async move { list_promoter_conversions(&state, promoter_id, &query, &page_query).await }
+    });
     encode_pages(
         pages,
         [LEADING_COLUMNS, COLUMNS_FOR_PROMOTER, TRAILING_COLUMNS].concat(),
@@ -78,8 +84,8 @@ pub fn stream_brand_conversions(
     campaign_ids: Vec<Uuid>,
     locale: CsvLocale,
 ) -> CsvStream {
-    let pages = stream::iter(campaign_ids)
-        .flat_map(move |id| stream_conversions(state.clone(), Column::CampaignId, id));
+    let pages =
+        stream::iter(campaign_ids).flat_map(move |id| stream_campaign_pages(state.clone(), id));
     encode_pages(
         pages,
         [LEADING_COLUMNS, COLUMNS_FOR_BRAND, TRAILING_COLUMNS].concat(),
@@ -87,14 +93,22 @@ pub fn stream_brand_conversions(
     )
 }
 
-fn stream_conversions(
+fn stream_campaign_pages(
     state: AppState,
-    parent_column: Column,
-    parent_id: Uuid,
+    campaign_id: Uuid,
 ) -> impl Stream<Item = ApiResult<Vec<ConversionDetails>>> {
     stream_pages(move |page_query| {
         let state = state.clone();
-        async move { list_by_parent(&state.db, parent_column, parent_id, None, &page_query).await }
+        async move {
+            list_by_parent(
+                &state.db,
+                Column::CampaignId,
+                campaign_id,
+                None,
+                &page_query,
+            )
+            .await
+        }
     })
 }
 

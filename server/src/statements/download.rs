@@ -7,6 +7,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::csv_locale::CsvLocale;
+use crate::conversions::dto::PromoterConversionsQuery;
 use crate::secret_key::SecretKey;
 
 const SIGNATURE_PURPOSE: &str = "statement_download";
@@ -25,6 +26,7 @@ pub struct Download {
 pub enum StatementScope {
     PromoterConversions {
         promoter_id: Uuid,
+        query: PromoterConversionsQuery,
     },
     BrandConversions {
         brand_id: Uuid,

@@ -9,9 +9,12 @@ use super::download::{Download, StatementScope};
 use super::dto::{CreateStatementRequest, StatementKind, StatementResponse};
 use super::payment_statements::{stream_fundings, stream_withdrawals};
 use crate::auth::{CurrentUser, sessions};
+use crate::campaigns::service::get_owned_campaign;
+use crate::conversions::dto::PromoterConversionsQuery;
 use crate::entities::campaign;
 use crate::error::{ApiError, ApiResult};
 use crate::i18n::Language;
+use crate::links::require_own_link;
 use crate::state::AppState;
 use crate::users::service::get_user;
 
@@ -57,9 +60,9 @@ pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<Option<S
     let locale = download.locale;
     let state = state.clone();
     let (subject, content) = match download.scope {
-        StatementScope::PromoterConversions { promoter_id } => (
+        StatementScope::PromoterConversions { promoter_id, query } => (
             "commissions",
-            stream_promoter_conversions(state, promoter_id, locale),
+            stream_promoter_conversions(state, promoter_id, query, locale),
         ),
         StatementScope::BrandConversions {
             brand_id,
@@ -88,24 +91,27 @@ async fn authorize_scope(
     user: CurrentUser,
     request: CreateStatementRequest,
 ) -> ApiResult<StatementScope> {
-    let CreateStatementRequest { kind, campaign_id } = request;
-    if campaign_id.is_some() && kind != StatementKind::BrandConversions {
-        return Err(ApiError::invalid_field("campaignId", "invalid_value"));
-    }
+    validate_filters(&request)?;
+    let CreateStatementRequest {
+        kind,
+        campaign_id,
+        link_id,
+        status,
+    } = request;
     let promoter_id = user.user_id;
     match (kind, user.brand_id) {
         (StatementKind::PromoterConversions, _) => {
-            Ok(StatementScope::PromoterConversions { promoter_id })
+            if let Some(link_id) = link_id {
+                require_own_link(state, promoter_id, link_id).await?;
+            }
+            let query = PromoterConversionsQuery { status, link_id };
+            Ok(StatementScope::PromoterConversions { promoter_id, query })
         }
         (StatementKind::Withdrawals, _) => Ok(StatementScope::Withdrawals { promoter_id }),
         (StatementKind::Fundings, Some(brand_id)) => Ok(StatementScope::Fundings { brand_id }),
         (StatementKind::BrandConversions, Some(brand_id)) => {
-            if campaign_id.is_some()
-                && list_campaign_ids(state, brand_id, campaign_id)
-                    .await?
-                    .is_empty()
-            {
-                return Err(ApiError::not_found());
+            if let Some(campaign_id) = campaign_id {
+                get_owned_campaign(&state.db, brand_id, campaign_id).await?;
             }
             Ok(StatementScope::BrandConversions {
                 brand_id,
@@ -116,6 +122,26 @@ async fn authorize_scope(
             Err(ApiError::forbidden("brand_required"))
         }
     }
+}
+
+/// Refuses a filter of another kind of statement, which would otherwise be ignored.
+fn validate_filters(request: &CreateStatementRequest) -> ApiResult<()> {
+    use StatementKind::{BrandConversions, PromoterConversions};
+
+    for (field, is_set, required_kind) in [
+        (
+            "campaignId",
+            request.campaign_id.is_some(),
+            BrandConversions,
+        ),
+        ("linkId", request.link_id.is_some(), PromoterConversions),
+        ("status", request.status.is_some(), PromoterConversions),
+    ] {
+        if is_set && request.kind != required_kind {
+            return Err(ApiError::invalid_field(field, "invalid_value"));
+        }
+    }
+    Ok(())
 }
 
 async fn list_campaign_ids(

@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
-import { createTestServer, pressButton, renderApp, selectOption } from '@test/app';
+import { createTestServer, pressButton, renderApp, selectOption, type TestServer } from '@test/app';
+
+let server: TestServer;
 
 beforeEach(async () => {
-  const server = createTestServer();
+  server = createTestServer();
   const referral = await server.scenario.createReferral();
   await server.scenario.createConversion(referral, { saleAmount: '50.00' });
   const rejectedConversion = await server.scenario.createConversion(referral, {
@@ -26,6 +29,18 @@ test('filters by status', async () => {
 
   expect(await screen.findByText('$9.60')).toBeOnTheScreen();
   expect(screen.queryByText('$6.00')).not.toBeOnTheScreen();
+});
+
+test('downloads the conversions that the filter shows', async () => {
+  await selectOption('Rejected');
+
+  await pressButton('Download conversions');
+
+  await waitFor(() => expect(Linking.openURL).toHaveBeenCalled());
+  const statementUrl = String(jest.mocked(Linking.openURL).mock.lastCall?.[0]);
+  const csv = await (await server.fetch(new Request(statementUrl))).text();
+  expect(csv).toContain(',9.60,');
+  expect(csv).not.toContain(',6.00,');
 });
 
 test('offers to clear a filter that matches nothing', async () => {

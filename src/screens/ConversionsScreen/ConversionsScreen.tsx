@@ -27,7 +27,11 @@ export function ConversionsScreen({
   const isOnline = useIsOnline();
   const { status, linkId } = route.params ?? {};
   const conversionsQuery = useOwnConversionsQuery({ status, linkId });
-  const { downloadStatement, isPending } = useDownloadStatement({ kind: 'promoter_conversions' });
+  const { downloadStatement, isPending } = useDownloadStatement({
+    kind: 'promoter_conversions',
+    status,
+    linkId,
+  });
 
   function selectStatus(nextStatus?: ConversionStatus): void {
     navigation.setParams({ status: nextStatus });

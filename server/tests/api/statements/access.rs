@@ -83,6 +83,21 @@ async fn campaign_of_another_brand_is_not_found() {
 }
 
 #[tokio::test]
+async fn link_of_another_promoter_is_not_found() {
+    let app = TestApp::start().await;
+    let link = app.create_referral(CampaignBuilder::new()).await.link;
+    let request = json!({ "kind": "promoter_conversions", "linkId": link.id });
+
+    let response = app
+        .create_promoter()
+        .await
+        .post("/statements", request)
+        .await;
+
+    response.assert_error(404, "not_found");
+}
+
+#[tokio::test]
 async fn brand_statements_need_a_brand() {
     let app = TestApp::start().await;
     let promoter = app.create_promoter().await;
