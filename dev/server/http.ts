@@ -39,6 +39,11 @@ type UntypedHandler = (
 
 const DEFAULT_PAGE_SIZE = 50;
 
+/** An empty value, which forms send for a filter that is not set, is an absent parameter. */
+function omitEmptyValues(query: Record<string, string>): Record<string, string> {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+}
+
 export function mountHandlers(app: Hono, state: State, handlers: Handlers): void {
   for (const [route, handler] of Object.entries(handlers) as [string, UntypedHandler][]) {
     const [method, template] = route.split(' ') as [string, string];
@@ -50,7 +55,7 @@ export function mountHandlers(app: Hono, state: State, handlers: Handlers): void
         context,
         token: req.header('Authorization')?.replace('Bearer ', '') ?? '',
         path: req.param(),
-        query: req.query(),
+        query: omitEmptyValues(req.query()),
         body: await (isJson ? req.json() : req.parseBody()),
       });
       if (result instanceof Response) return result;

@@ -47,6 +47,16 @@ test('campaigns are filtered by brand', async ({ scenario }) => {
   expect(listIds(await promoter.api.get('/campaigns', { query: { brandId } }))).toEqual([id]);
 });
 
+test('an empty query value is an absent parameter', async ({ scenario }) => {
+  const { promoter, campaign } = await scenario.createReferral();
+
+  const response = await scenario.fetchPath('/campaigns?query=&category=&sort=&cursor=&limit=', {
+    headers: { Authorization: `Bearer ${promoter.token}` },
+  });
+
+  expect(listIds(await response.json())).toEqual([campaign.id]);
+});
+
 test('a new campaign is funded once its brand covers one commission', async ({ scenario }) => {
   const { owner, promoter, campaign } = await scenario.createReferral(FIXED_8_USD);
 
