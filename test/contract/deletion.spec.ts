@@ -70,3 +70,18 @@ test('a deleted brand pays what its funds cover and voids the rest', async () =>
     { voidReason: null, status: 'approved', awaitingFunds: false },
   ]);
 });
+
+test('a brand’s deletion voids the commission that its preview states', async ({ scenario }) => {
+  const { owner, promoter } = referral;
+  const fields = { commissionType: 'fixed', commissionValue: '5', holdDays: 60 } as const;
+  await createPendingConversion(scenario, await scenario.createReferral(fields, referral));
+  await createPendingConversion(scenario, referral);
+  await scenario.fundBrand(owner, '15');
+  const { uncoveredCommission } = await owner.api.get('/me/deletion-preview');
+
+  await owner.api.delete('/me');
+
+  const { items } = await promoter.api.get('/conversions');
+  expect(uncoveredCommission).toMatchObject([{ amount: '8.00' }]);
+  expect(items.filter(({ voidedAt }) => voidedAt)).toMatchObject([{ commission: '8.00' }]);
+});

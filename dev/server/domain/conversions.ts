@@ -78,14 +78,17 @@ export function recordConversion(state: State, sale: Sale): ConversionRow {
   return conversion;
 }
 
-/** Returns the conversions that `funds` cover: oldest approval first, skipping any that does not fit. */
+/**
+ * Returns the conversions that `funds` cover: oldest approval first, skipping any that does not fit.
+ * A pending conversion counts as approved now.
+ */
 export function selectCovered(
+  { now }: State,
   conversions: ConversionRow[],
   currency: string,
   funds: string,
 ): ConversionRow[] {
-  const getApprovalTime = (conversion: ConversionRow): string =>
-    conversion.approvedAt ?? conversion.approvableAt;
+  const getApprovalTime = (conversion: ConversionRow): string => conversion.approvedAt ?? now;
   const candidates = conversions
     .filter((conversion) => conversion.currency === currency)
     .reverse()
@@ -104,6 +107,7 @@ export function selectCovered(
 export function reserveFunds(state: State, brand: Brand, currency: string): void {
   const awaitingFunds = filterByState(listBrandConversions(state, brand), ['awaiting_funds']);
   for (const conversion of selectCovered(
+    state,
     awaitingFunds,
     currency,
     getUnreservedFunds(state, brand, currency),

@@ -44,7 +44,7 @@ export const deletionHandlers: Handlers = {
     const unreserved = filterByState(owed, UNRESERVED_STATES);
     const getFunds = (currency: string): string => getUnreservedFunds(state, brand, currency);
     const sumCovered = (currency: string): string =>
-      sumCommission(selectCovered(unreserved, currency, getFunds(currency)), currency);
+      sumCommission(selectCovered(state, unreserved, currency, getFunds(currency)), currency);
 
     const unspentFunds = listMoney(listCompletedFundings(state, brand), (currency) =>
       getExcess(getFunds(currency), sumCovered(currency), currency),

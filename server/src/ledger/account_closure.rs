@@ -44,13 +44,16 @@ impl LedgerTransaction {
             .all(self.db())
             .await?;
 
+        // With one approval time, funds go to the oldest sale of any campaign, as in the preview.
+        let approved_at = self.now();
         let mut changed_balance_keys = HashSet::new();
         for &campaign_id in &campaign_ids {
             self.post_received(Column::CampaignId, campaign_id).await?;
             let mut chunks = ConversionChunks::new(Pending, Column::CampaignId.eq(campaign_id));
             while let Some(mut conversions) = chunks.next(self.db()).await? {
                 changed_balance_keys.extend(collect_balance_keys(&conversions));
-                self.approve_without_reserving(&mut conversions).await?;
+                self.approve_without_reserving(&mut conversions, approved_at)
+                    .await?;
             }
         }
         for (brand_id, currency) in changed_balance_keys {

@@ -3,6 +3,7 @@
 use std::collections::HashSet;
 use std::slice;
 
+use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
 use sea_orm::ActiveValue::Set;
 use sea_orm::{
@@ -79,7 +80,8 @@ impl LedgerTransaction {
         &mut self,
         mut conversions: Vec<conversion::Model>,
     ) -> ApiResult<()> {
-        self.approve_without_reserving(&mut conversions).await?;
+        self.approve_without_reserving(&mut conversions, self.now())
+            .await?;
         // Earlier approvals that still await funds all exceed the unreserved balance.
         for conversion in self.reserve_funds(conversions).await? {
             let owner_id = self.get_locked_brand(conversion.brand_id)?.owner_id;
@@ -94,8 +96,9 @@ impl LedgerTransaction {
     pub(super) async fn approve_without_reserving(
         &mut self,
         conversions: &mut [conversion::Model],
+        approved_at: DateTime<Utc>,
     ) -> ApiResult<()> {
-        self.move_conversions(conversions, Transition::Approve)
+        self.move_conversions(conversions, Transition::Approve { approved_at })
             .await?;
         self.notify_promoters(conversions, NotificationKind::ConversionApproved);
         Ok(())

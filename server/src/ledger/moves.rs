@@ -1,5 +1,6 @@
 //! The primitive behind every commission operation: a state change with its ledger entries.
 
+use chrono::{DateTime, Utc};
 use rust_decimal::Decimal;
 use sea_orm::ActiveValue::Set;
 use sea_orm::sea_query::Expr;
@@ -15,7 +16,9 @@ use crate::events::Topic;
 #[derive(Clone, Copy, Debug)]
 pub(super) enum Transition<'a> {
     Post,
-    Approve,
+    Approve {
+        approved_at: DateTime<Utc>,
+    },
     Reserve,
     Withdraw {
         withdrawal_id: Uuid,
@@ -39,7 +42,7 @@ impl Transition<'_> {
 
         match self {
             Self::Post => (&[Received], Pending),
-            Self::Approve => (&[Pending], AwaitingFunds),
+            Self::Approve { .. } => (&[Pending], AwaitingFunds),
             Self::Reserve => (&[AwaitingFunds], Available),
             Self::Withdraw { .. } => (&[Available], Processing),
             Self::Release { .. } => (&[Processing], Available),
@@ -167,7 +170,7 @@ impl LedgerTransaction {
             ..Default::default()
         };
         match transition {
-            Transition::Approve => update.approved_at = Set(Some(self.now())),
+            Transition::Approve { approved_at } => update.approved_at = Set(Some(approved_at)),
             Transition::Withdraw { withdrawal_id } => {
                 update.withdrawal_id = Set(Some(withdrawal_id))
             }

@@ -1,6 +1,6 @@
 use rust_decimal::dec;
 use serde_json::json;
-use test_support::assert_json_includes;
+use test_support::{CampaignBuilder, assert_json_includes};
 use vouchmint::fundings::refunds::list_unspent_balances;
 use vouchmint::fundings::settlement::complete_funding;
 
@@ -51,6 +51,23 @@ async fn uncovered_commission_is_voided() {
 
     let expected = json!({ "pending": "0.00", "awaitingFunds": "0.00", "available": "8.00" });
     referral.link.promoter.assert_earnings(expected).await;
+}
+
+#[tokio::test]
+async fn funds_go_to_the_oldest_pending_sale_of_any_campaign() {
+    let (app, referral) = start_with_funds("10.00").await;
+    let owner = &referral.campaign.owner;
+    let builder = CampaignBuilder::new().with_owner(owner).with_fixed("5.00");
+    let other_referral = app.create_referral(builder).await;
+    other_referral.record_sale().await;
+    referral.record_sale().await;
+
+    delete_account(&app, owner).await;
+
+    let promoter = &other_referral.link.promoter;
+    promoter
+        .assert_earnings(json!({ "available": "5.00" }))
+        .await;
 }
 
 #[tokio::test]
