@@ -178,7 +178,8 @@ describe('a published campaign', () => {
   async function openPublishedCampaign() {
     const server = createTestServer();
     const { owner, campaign } = await server.scenario.createReferral();
-    return renderApp({ server, user: owner, route: `/editor/${campaign.id}` });
+    const app = await renderApp({ server, user: owner, route: `/editor/${campaign.id}` });
+    return { ...app, owner, campaign };
   }
 
   test('the commission type and the currency are locked, each with the reason', async () => {
@@ -196,6 +197,24 @@ describe('a published campaign', () => {
     await pressButton('Save changes');
 
     expect(await screen.findByRole('button', { name: /15%/ })).toHaveTextContent(/Active/);
+  });
+
+  test('a value that is changed back after a lost response is saved', async () => {
+    const { server, owner, campaign } = await openPublishedCampaign();
+    const restoreRoute = server.overrideRoute('PATCH /campaigns/{id}', async (request) => {
+      const path = { id: campaign.id };
+      await owner.api.patch('/campaigns/{id}', { path, body: await request.json() });
+      throw new TypeError('fetch failed');
+    });
+    await enterText('Commission', '15');
+    await pressButton('Save changes');
+    await screen.findByText(/We can’t reach Vouchmint/);
+    restoreRoute();
+
+    await enterText('Commission', '12');
+    await pressButton('Save changes');
+
+    await waitFor(() => expect(server.state.campaigns).toMatchObject([{ commissionValue: '12' }]));
   });
 
   test('Pause asks, and then offers Publish', async () => {

@@ -48,12 +48,7 @@ export function useCampaignForm(
     onSubmit: async (values, helpers) => {
       let savedCampaign: Campaign;
       try {
-        savedCampaign = campaign
-          ? await updateMutation.mutateAsync({
-              id: campaign.id,
-              ...buildUpdateRequest(values, form.initialValues),
-            })
-          : await createMutation.mutateAsync({ ...buildCreateRequest(values), requestId });
+        savedCampaign = await saveCampaign(values);
       } catch (error) {
         showFormError(error, values, helpers);
         return;
@@ -70,6 +65,16 @@ export function useCampaignForm(
       }
     },
   });
+
+  function saveCampaign(values: CampaignValues): Promise<Campaign> {
+    if (!campaign) return createMutation.mutateAsync({ ...buildCreateRequest(values), requestId });
+
+    // A failed update may have been stored, so the server's values are unknown after one.
+    const fields = updateMutation.isError
+      ? buildCreateRequest(values)
+      : buildUpdateRequest(values, form.initialValues);
+    return updateMutation.mutateAsync({ id: campaign.id, ...fields });
+  }
 
   async function publishAndLeave({ id, status }: Campaign): Promise<void> {
     // The campaign is already active when an earlier attempt succeeded and its response was lost.
