@@ -55,7 +55,7 @@ impl PageQuery {
     }
 
     pub fn decode_cursor<K: DeserializeOwned>(&self) -> ApiResult<Option<K>> {
-        let Some(cursor) = self.cursor.as_deref().filter(|cursor| !cursor.is_empty()) else {
+        let Some(cursor) = &self.cursor else {
             return Ok(None);
         };
         BASE64_URL_SAFE_NO_PAD

@@ -5,6 +5,7 @@ import { Hono } from 'hono';
 import { html } from 'hono/html';
 
 import type { Channel, Funding } from '@/api/types';
+import { SHARE_CHANNELS } from '@/constants/channels';
 
 import { requireRow } from '../access';
 import { getTerms } from '../domain/campaigns';
@@ -14,17 +15,6 @@ import { refuseRequest } from '../errors';
 import type { State } from '../state';
 
 type Html = ReturnType<typeof html>;
-
-const SHARE_CHANNELS: Channel[] = [
-  'instagram',
-  'tiktok',
-  'whatsapp',
-  'youtube',
-  'facebook',
-  'x',
-  'email',
-  'website',
-];
 
 function renderPage(title: string, content: Html): Html {
   return html`<!doctype html>
@@ -71,7 +61,7 @@ export function createPageRoutes(state: State): Hono {
       const { req } = context;
       const link = findLinkByCode(state, req.param('code')) ?? refuseRequest('not_found');
       const { code, campaign } = link;
-      const channel = SHARE_CHANNELS.find((name) => name === req.query('c')) ?? 'direct';
+      const channel: Channel = SHARE_CHANNELS.find((name) => name === req.query('c')) ?? 'direct';
       const click = { id: randomUUID(), channel, clickedAt: state.now, terms: getTerms(campaign) };
       link.clicks.unshift(click);
       publishLinkChange(state, link);

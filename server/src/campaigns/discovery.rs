@@ -95,7 +95,7 @@ async fn find_sort_keys(
 }
 
 fn get_planner_settings(query: &CampaignListQuery) -> &'static str {
-    let is_search = query.query.as_ref().is_some_and(|text| !text.is_empty());
+    let is_search = query.query.is_some();
     let is_brand_ranking = query.brand_id.is_some() && query.sort == Some(CampaignSort::Earnings);
     if is_search || is_brand_ranking {
         // The best index depends on how many campaigns match, so no plan may be reused.

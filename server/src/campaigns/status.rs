@@ -14,7 +14,7 @@ use crate::transaction::AppTransaction;
 pub async fn set_active(
     transaction: &mut AppTransaction,
     campaign: campaign::Model,
-) -> ApiResult<campaign::Model> {
+) -> ApiResult<()> {
     update_status(transaction, campaign, CampaignStatus::Active, None).await
 }
 
@@ -22,14 +22,14 @@ pub async fn set_paused(
     transaction: &mut AppTransaction,
     campaign: campaign::Model,
     reason: PauseReason,
-) -> ApiResult<campaign::Model> {
+) -> ApiResult<()> {
     update_status(transaction, campaign, CampaignStatus::Paused, Some(reason)).await
 }
 
 pub async fn set_archived(
     transaction: &mut AppTransaction,
     campaign: campaign::Model,
-) -> ApiResult<campaign::Model> {
+) -> ApiResult<()> {
     update_status(transaction, campaign, CampaignStatus::Archived, None).await
 }
 
@@ -38,7 +38,7 @@ async fn update_status(
     campaign: campaign::Model,
     status: CampaignStatus,
     pause_reason: Option<PauseReason>,
-) -> ApiResult<campaign::Model> {
+) -> ApiResult<()> {
     let is_active = status == CampaignStatus::Active;
     let is_first_publication = is_active && campaign.published_at.is_none();
     let mut changes = campaign.into_active_model();
@@ -60,6 +60,5 @@ async fn update_status(
         CampaignStatus::Archived => Some(NotificationKind::CampaignArchived),
         CampaignStatus::Draft | CampaignStatus::Active => None,
     };
-    announce_change(transaction, &campaign, notification_kind).await?;
-    Ok(campaign)
+    announce_change(transaction, &campaign, notification_kind).await
 }

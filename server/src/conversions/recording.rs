@@ -1,6 +1,6 @@
 //! The rules that turn a sale into a conversion, for postbacks and for sales recorded in the app.
 
-use chrono::{DateTime, SubsecRound, TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
@@ -12,9 +12,6 @@ use crate::entities::channel::Channel;
 use crate::entities::conversion::{self, ConversionSource, ConversionState};
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
-
-/// PostgreSQL stores microseconds.
-const TIMESTAMP_DIGITS: u16 = 6;
 
 pub struct Sale<'a> {
     pub order_ref: &'a str,
@@ -74,9 +71,8 @@ pub async fn record_conversion(
 pub fn build_conversion(
     attribution: &Attribution,
     sale: &Sale<'_>,
-    now: DateTime<Utc>,
+    occurred_at: DateTime<Utc>,
 ) -> Result<ConversionDetails, SaleRefusal> {
-    let occurred_at = now.trunc_subsecs(TIMESTAMP_DIGITS);
     if attribution.status != CampaignStatus::Active {
         return Err(SaleRefusal::CampaignNotActive);
     }

@@ -7,7 +7,6 @@ pub mod campaign;
 pub mod campaign_budget_month;
 pub mod campaign_click_total;
 pub mod campaign_commission_total;
-pub mod campaign_daily_conversion;
 pub mod campaign_payment_record;
 pub mod campaign_term;
 pub mod category;

@@ -5,5 +5,5 @@ mod currency;
 mod decimal_input;
 
 pub use amount::{Amount, MoneyResponse, validate_positive_amount};
-pub use currency::{Currency, UnsupportedCurrencyError};
-pub use decimal_input::{DecimalError, DecimalInput};
+pub use currency::Currency;
+pub use decimal_input::DecimalInput;
