@@ -9,15 +9,17 @@ import { campaignHandlers } from './routes/campaigns';
 import { createControlRoutes } from './routes/control';
 import { conversionHandlers } from './routes/conversions';
 import { deletionHandlers } from './routes/deletion';
+import { eventHandlers } from './routes/events';
+import { fundingHandlers } from './routes/fundings';
 import { linkHandlers } from './routes/links';
 import { notificationHandlers } from './routes/notifications';
 import { createPageRoutes } from './routes/pages';
 import { passkeyHandlers } from './routes/passkeys';
-import { paymentHandlers } from './routes/payments';
 import { postbackHandlers } from './routes/postbacks';
 import { setupHandlers } from './routes/setup';
 import { statementHandlers } from './routes/statements';
 import { statisticsHandlers } from './routes/statistics';
+import { withdrawalHandlers } from './routes/withdrawals';
 import { State } from './state';
 
 export interface FakeServerOptions {
@@ -43,14 +45,16 @@ export function createFakeServer(options: FakeServerOptions = {}): FakeServer {
     ...campaignHandlers,
     ...conversionHandlers,
     ...deletionHandlers,
+    ...eventHandlers,
+    ...fundingHandlers,
     ...linkHandlers,
     ...notificationHandlers,
     ...passkeyHandlers,
-    ...paymentHandlers,
     ...postbackHandlers,
     ...setupHandlers,
     ...statementHandlers,
     ...statisticsHandlers,
+    ...withdrawalHandlers,
     'GET /config': () => state.config,
     'GET /health': () => ({ status: 'ok' }),
   });

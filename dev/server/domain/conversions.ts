@@ -7,10 +7,11 @@ import { calculatePercentCommission, roundMoney } from '@/utils/money';
 
 import { refuseRequest } from '../errors';
 import type { CampaignRow, ConversionRow, ConversionState, LinkRow, State, Terms } from '../state';
+import { getUnreservedFunds } from './balances';
 import { enforceBudget } from './campaigns';
 import { filterByState } from './money';
 import { notifyOwner, notifyPromoter, notifyUser, publishConversionChange } from './notifications';
-import { getUnreservedFunds, listBrandConversions, listCampaignConversions } from './statistics';
+import { listBrandConversions, listCampaignConversions } from './statistics';
 import { addTime } from './time';
 
 export type Attribution = Pick<ConversionRow, 'link' | 'channel' | 'terms'>;

@@ -1,22 +1,9 @@
-// Derives every total and balance from the stored clicks, conversions and fundings.
-import { Decimal } from 'decimal.js';
-
-import type { Brand, BrandBalance, Budget, CampaignTotals, PaymentRecord } from '@/api/types';
-import { isPositiveAmount, roundMoney } from '@/utils/money';
+// Derives the totals of links and campaigns from the stored clicks and conversions.
+import type { Brand, Budget, CampaignTotals } from '@/api/types';
 
 import type { CampaignRow, ClickRow, ConversionRow, LinkRow, State } from '../state';
-import {
-  APPROVED_STATES,
-  filterByState,
-  getExcess,
-  OWED_STATES,
-  sumAmounts,
-  sumCommission,
-} from './money';
-import { addTime, getDay, getPeriodStart } from './time';
-
-const PAYMENT_RECORD_DAYS = 90;
-const MIN_DECIDED_CONVERSIONS = 10;
+import { APPROVED_STATES, filterByState, OWED_STATES, sumCommission } from './money';
+import { getDay, getPeriodStart } from './time';
 
 export interface Activity {
   clicks: ClickRow[];
@@ -89,75 +76,5 @@ export function getBudget(state: State, campaign: CampaignRow): Budget {
     cap: campaign.budgetCap,
     approved: sumCommission(approvedThisMonth, campaign.currency, APPROVED_STATES),
     pending: sumCommission(conversions, campaign.currency, ['pending']),
-  };
-}
-
-export function listCompletedFundings(state: State, brand: Brand | undefined): State['fundings'] {
-  return state.fundings.filter(
-    ({ brandId, status }) => brandId === brand?.id && status === 'completed',
-  );
-}
-
-export function getBrandBalance(
-  state: State,
-  brand: Brand | undefined,
-  currency: string,
-): BrandBalance {
-  const conversions = listBrandConversions(state, brand);
-  const receivedAmounts = listCompletedFundings(state, brand)
-    .filter((funding) => funding.currency === currency)
-    .map((funding) => funding.amount);
-  const paid = sumCommission(conversions, currency, ['paid']);
-  const funded = getExcess(sumAmounts(receivedAmounts, currency), paid, currency);
-  const owed = sumCommission(conversions, currency, OWED_STATES);
-  const pending = sumCommission(conversions, currency, ['pending']);
-  return { currency, owed, funded, shortfall: getExcess(owed, funded, currency), pending };
-}
-
-export function getUnreservedFunds(
-  state: State,
-  brand: Brand | undefined,
-  currency: string,
-): string {
-  const reserved = sumCommission(listBrandConversions(state, brand), currency, [
-    'available',
-    'processing',
-  ]);
-  return getExcess(getBrandBalance(state, brand, currency).funded, reserved, currency);
-}
-
-function estimateCommission(campaign: CampaignRow, conversions: ConversionRow[]): Decimal {
-  const approved = filterByState(conversions, APPROVED_STATES);
-  const sample = approved.length > 0 ? approved : filterByState(conversions, ['pending']);
-  // Before the first sale, a percent stands for the commission on a sale of 100.
-  return campaign.commissionType === 'percent' && sample.length > 0
-    ? Decimal.div(sumCommission(sample, campaign.currency), sample.length)
-    : new Decimal(campaign.commissionValue);
-}
-
-export function getPaymentRecord(state: State, campaign: CampaignRow): PaymentRecord {
-  const { brand, currency } = campaign;
-  const startDay = getDay(addTime(state.now, 1 - PAYMENT_RECORD_DAYS, 'days'));
-  const activity = getActivity(
-    state,
-    (link) => link.campaign === campaign && link.promoter.id !== brand.ownerId,
-  );
-  const { clicks, conversions } = filterByDay(activity, (day) => day >= startDay);
-  const approvedCount = filterByState(conversions, APPROVED_STATES).length;
-  const decidedCount = approvedCount + filterByState(conversions, ['rejected']).length;
-  const approvedCommission = new Decimal(sumCommission(conversions, currency, APPROVED_STATES));
-  const hasRecord = decidedCount >= MIN_DECIDED_CONVERSIONS;
-
-  const typicalCommission = estimateCommission(campaign, conversions);
-  const { pending, shortfall } = getBrandBalance(state, brand, currency);
-  const unreservedFunds = getUnreservedFunds(state, brand, currency);
-  return {
-    isFunded:
-      !isPositiveAmount(shortfall) && Decimal.add(pending, typicalCommission).lte(unreservedFunds),
-    approvalRate: hasRecord ? approvedCount / decidedCount : null,
-    earningsPer100Clicks:
-      hasRecord && clicks.length > 0
-        ? roundMoney(approvedCommission.times(100).div(clicks.length), currency)
-        : null,
   };
 }

@@ -11,14 +11,11 @@ import {
   type ResourceRequest,
 } from '../access';
 import { applyChanges, buildEmptyDraft, editCampaign, getDefaultFields } from '../campaignFields';
+import { listCompletedFundings } from '../domain/balances';
 import { archiveCampaign, isBudgetReached, pauseCampaign } from '../domain/campaigns';
 import { announceCampaignChange } from '../domain/notifications';
-import {
-  getCampaignTotals,
-  getPaymentRecord,
-  listBrandConversions,
-  listCompletedFundings,
-} from '../domain/statistics';
+import { getPaymentRecord } from '../domain/paymentRecord';
+import { getCampaignTotals, listBrandConversions } from '../domain/statistics';
 import { refuseRequest } from '../errors';
 import { createPage, markCreated, type BaseRequest, type Handlers } from '../http';
 import { toPublicBrand } from '../responses';

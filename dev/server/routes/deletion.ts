@@ -7,15 +7,12 @@ import {
   listOwnWithdrawals,
   requireUser,
 } from '../access';
+import { getUnreservedFunds, listCompletedFundings } from '../domain/balances';
 import { archiveCampaign } from '../domain/campaigns';
 import { approveConversion, selectCovered, voidConversions } from '../domain/conversions';
 import { isInProgress } from '../domain/jobs';
 import { filterByState, getExcess, listMoney, sumCommission } from '../domain/money';
-import {
-  getUnreservedFunds,
-  listBrandConversions,
-  listCompletedFundings,
-} from '../domain/statistics';
+import { listBrandConversions } from '../domain/statistics';
 import { refuseRequest } from '../errors';
 import type { Handlers } from '../http';
 import type { ConversionState, State } from '../state';

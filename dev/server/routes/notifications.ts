@@ -1,11 +1,8 @@
-import { streamSSE } from 'hono/streaming';
-
 import type { Notification } from '@/api/types';
 
 import { requireUser } from '../access';
 import { listNotifications, publishTopics } from '../domain/notifications';
 import { createPage, type BaseRequest, type Handlers } from '../http';
-import type { Stream } from '../state';
 
 const MAX_UNREAD_COUNT = 100;
 
@@ -29,31 +26,5 @@ export const notificationHandlers: Handlers = {
       if (!body.ids || body.ids.includes(notification.id)) notification.readAt = state.now;
     }
     publishTopics(state, requireUser(request).id, ['notifications']);
-  },
-
-  'GET /stream': (request) => {
-    const { state, context, token } = request;
-    const userId = requireUser(request).id;
-    return streamSSE(
-      context,
-      (response) =>
-        new Promise((resolve) => {
-          const stream: Stream = {
-            userId,
-            token,
-            send: (topic) => response.write(`data: ${JSON.stringify({ topic })}\n\n`),
-            sendKeepAlive: () => response.write(': keep-alive\n\n'),
-            close: () => {
-              state.streams.delete(stream);
-              resolve();
-            },
-          };
-          state.streams.add(stream);
-          response.onAbort(stream.close);
-          // An in-process caller has no socket to close, only this signal.
-          context.req.raw.signal.addEventListener('abort', stream.close);
-          stream.send('resync');
-        }),
-    );
   },
 };

@@ -1,12 +1,13 @@
 // Identifies a credential by its `id` alone; only the real server verifies signatures.
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import type { Passkey } from '@/api/types';
+
 import { requireRow, requireUser } from '../access';
 import { refuseRequest } from '../errors';
 import { createPage, markCreated, type BaseRequest, type Handlers } from '../http';
 import type { State } from '../state';
 import { createSession } from './accounts';
-import type { Passkey } from '@/api/types';
 
 const ES256_ALGORITHM = -7;
 

@@ -1,55 +1,17 @@
-//! Reads an uploaded image and converts it to a small logo.
+//! Converts an uploaded image to a small logo.
 
 use std::io::Cursor;
 
-use axum::extract::Multipart;
-use axum::extract::multipart::{MultipartError, MultipartRejection};
-use axum::http::StatusCode;
 use image::{
     DynamicImage, ImageDecoder, ImageError, ImageFormat, ImageReader, ImageResult, Limits,
 };
 
 use crate::error::{ApiError, ApiResult};
 
-const MAX_FILE_MEGABYTES: usize = 10;
-const MAX_FILE_BYTES: usize = MAX_FILE_MEGABYTES * 1024 * 1024;
-/// Leaves room for the multipart boundaries and headers.
-pub const MAX_UPLOAD_BODY_BYTES: usize = MAX_FILE_BYTES + 16 * 1024;
 /// Admits a 48-megapixel photo.
 const MAX_SOURCE_DIMENSION: u32 = 8192;
 const MAX_DECODED_BYTES: u64 = 256 * 1024 * 1024;
 const MAX_LOGO_DIMENSION: u32 = 512;
-
-/// Returns the content of the form's `file` field.
-pub async fn read_upload(multipart: Result<Multipart, MultipartRejection>) -> ApiResult<Vec<u8>> {
-    let mut multipart = multipart.map_err(|_| ApiError::bad_request("malformed_request"))?;
-    while let Some(field) = multipart
-        .next_field()
-        .await
-        .map_err(convert_multipart_error)?
-    {
-        if field.name() == Some("file") {
-            let content = field.bytes().await.map_err(convert_multipart_error)?;
-            if content.len() > MAX_FILE_BYTES {
-                return Err(create_file_size_error());
-            }
-            return Ok(content.into());
-        }
-    }
-    Err(ApiError::invalid_field("file", "required"))
-}
-
-fn convert_multipart_error(error: MultipartError) -> ApiError {
-    match error.status() {
-        StatusCode::PAYLOAD_TOO_LARGE => create_file_size_error(),
-        _ => ApiError::bad_request("malformed_request"),
-    }
-}
-
-fn create_file_size_error() -> ApiError {
-    ApiError::new(StatusCode::PAYLOAD_TOO_LARGE, "image_too_large")
-        .with_argument("max", MAX_FILE_MEGABYTES)
-}
 
 /// Encodes the pixels again, which drops all metadata, including a photo's location.
 pub fn convert_logo(upload: &[u8]) -> ApiResult<(ImageFormat, Vec<u8>)> {

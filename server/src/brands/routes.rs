@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::dto::{
     BrandResponse, CreateBrandRequest, PublicBrandResponse, UpdateBrandRequest, UploadLogoRequest,
 };
-use super::logo_image::{MAX_UPLOAD_BODY_BYTES, read_upload};
+use super::logo_upload::{MAX_UPLOAD_BODY_BYTES, read_upload};
 use super::{logo, service};
 use crate::auth::CurrentUser;
 use crate::error::{ApiError, ApiResult};

@@ -5,5 +5,6 @@ pub mod dto;
 mod join;
 mod queries;
 pub mod routes;
+mod summary;
 
 pub use queries::require_own_link;

@@ -4,7 +4,7 @@ use utoipa_axum::routes;
 use uuid::Uuid;
 
 use super::dto::{LinkResponse, LinksSummaryResponse};
-use super::{join, queries};
+use super::{join, queries, summary};
 use crate::auth::{CurrentUser, Promoter};
 use crate::error::ApiResult;
 use crate::http::{Json, Path, Query};
@@ -64,7 +64,7 @@ async fn get_links_summary(
     State(state): State<AppState>,
     user: CurrentUser,
 ) -> ApiResult<Json<LinksSummaryResponse>> {
-    queries::get_summary(&state, user.user_id).await.map(Json)
+    summary::get_summary(&state, user.user_id).await.map(Json)
 }
 
 /// Returns one of the caller's links.

@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { Decimal } from 'decimal.js';
 
-import type { Earnings, Funding, Money, Withdrawal } from '@/api/types';
+import type { Earnings, Money, Withdrawal } from '@/api/types';
 import { DEFAULT_CURRENCY } from '@/constants/currencies';
 import { isPositiveAmount } from '@/utils/money';
 
-import {
-  listOwnConversions,
-  listOwnFundings,
-  listOwnWithdrawals,
-  requireBrand,
-  requireUser,
-} from '../access';
+import { listOwnConversions, listOwnWithdrawals, requireUser } from '../access';
 import { moveConversion } from '../domain/conversions';
 import {
   filterByState,
@@ -21,13 +15,10 @@ import {
   listMoney,
   sumCommission,
 } from '../domain/money';
-import { publishTopics } from '../domain/notifications';
-import { getBrandBalance, listBrandConversions, listCompletedFundings } from '../domain/statistics';
 import { addTime, getPeriodStart } from '../domain/time';
 import { refuseRequest } from '../errors';
 import { createPage, markCreated, type BaseRequest, type Handlers } from '../http';
 import type { WithdrawalRow } from '../state';
-import { parsePositiveAmount } from '../validation';
 
 const WITHDRAWAL_MINIMUM = '10';
 const NO_BLOCK = { withdrawalBlockReason: null, nextWithdrawalAt: null, amountNeeded: null };
@@ -95,7 +86,7 @@ function createWithdrawal(request: BaseRequest, { amount, currency }: Money): Wi
   return toWithdrawal(withdrawal);
 }
 
-export const paymentHandlers: Handlers = {
+export const withdrawalHandlers: Handlers = {
   'GET /earnings': (request) => {
     const conversions = listOwnConversions(request);
     const balances = listCurrencies(conversions).map((currency) => ({
@@ -117,38 +108,5 @@ export const paymentHandlers: Handlers = {
     if (withdrawalBlockReason) refuseRequest(withdrawalBlockReason);
     const items = listAvailableMoney(request).map((money) => createWithdrawal(request, money));
     return markCreated(request, { items, nextCursor: null });
-  },
-
-  'GET /me/brand-balances': (request) => {
-    const { state } = request;
-    const brand = requireBrand(request);
-    const currencies = listCurrencies([
-      ...listBrandConversions(state, brand),
-      ...listCompletedFundings(state, brand),
-    ]);
-    return { balances: currencies.map((currency) => getBrandBalance(state, brand, currency)) };
-  },
-
-  'GET /fundings': (request) =>
-    createPage(listOwnFundings(request), request.query, (funding) => funding),
-
-  'POST /fundings': (request) => {
-    const { state, body } = request;
-    const brand = requireBrand(request);
-    const id = randomUUID();
-    const funding: Funding = {
-      id,
-      brandId: brand.id,
-      amount: parsePositiveAmount('amount', body.amount, body.currency),
-      currency: body.currency,
-      status: 'created',
-      providerRef: `FAKE-${id.slice(0, 8).toUpperCase()}`,
-      checkoutUrl: `${state.publicUrl}/dev/checkout/${id}`,
-      createdAt: state.now,
-      completedAt: null,
-    };
-    state.fundings.unshift(funding);
-    publishTopics(state, brand.ownerId, ['funding']);
-    return markCreated(request, funding);
   },
 };
