@@ -67,7 +67,7 @@ pub struct AppStateInner {
 impl AppState {
     pub async fn connect(config: Config, dependencies: Dependencies) -> anyhow::Result<Self> {
         let storage = open_storage(&config.storage_url).context("cannot open STORAGE_URL")?;
-        let db = database::connect(&config)
+        let db = database::create_pool(&config)
             .await
             .context("cannot connect to DATABASE_URL")?;
         let timeout = config.dependency_timeout;

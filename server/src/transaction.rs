@@ -71,14 +71,15 @@ impl AppTransaction {
     /// Queues a notification, which is stored by the commit.
     pub fn queue_notification(&mut self, notification: NewNotification) {
         self.queue_event(notification.user_id(), Topic::Notifications);
-        self.notifications.add(notification, self.now());
+        self.notifications
+            .add_notification(notification, self.now());
     }
 
     pub async fn commit(self) -> ApiResult<()> {
         self.notifications.insert_all(&self.db, self.now()).await?;
         self.db.commit().await?;
         for (user_id, topic) in self.events {
-            self.state.events.publish(user_id, topic);
+            self.state.events.publish_event(user_id, topic);
         }
         Ok(())
     }

@@ -1,6 +1,6 @@
 //! Limits on code requests and on wrong codes, shared by every instance.
 //!
-//! The strict limits count one client, so that a stranger cannot lock out an address's owner.
+//! The strict limits count one client, so that another client cannot lock out an address's owner.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sea_orm::ActiveValue::Set;

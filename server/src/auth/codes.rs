@@ -21,7 +21,7 @@ const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const CODE_LENGTH: usize = 6;
 
 /// A client can use the codes that it requested, and the two newest ones in case its address has
-/// changed. If every unexpired code were valid, requesting many would multiply the odds of a guess.
+/// changed. If every unexpired code were valid, requesting many would make a guess likelier.
 const CONSUME_CODE_SQL: &str = "
     DELETE FROM email_codes
     WHERE email_key = $1 AND code_hash = $2 AND expires_at > $3
@@ -83,7 +83,7 @@ pub async fn send_code(
 
     let result = send_mail(state, mail).await;
     if result.is_err() {
-        // Retries during a mail outage must not use up the user's codes.
+        // Retries during a mail outage must not count toward the request limit.
         email_code::Entity::delete_by_id(code_id)
             .exec(&state.db)
             .await?;

@@ -122,7 +122,7 @@ async fn revoke_sessions(state: &AppState, user_id: Uuid, condition: Expr) -> Ap
         .exec(&transaction)
         .await?;
     transaction.commit().await?;
-    state.events.publish(user_id, Topic::Account);
+    state.events.publish_event(user_id, Topic::Account);
     Ok(())
 }
 

@@ -8,7 +8,7 @@ use image::{
 
 use crate::error::{ApiError, ApiResult};
 
-/// Admits a 48-megapixel photo.
+/// Large enough for a 48-megapixel photo.
 const MAX_SOURCE_DIMENSION: u32 = 8192;
 const MAX_DECODED_BYTES: u64 = 256 * 1024 * 1024;
 const MAX_LOGO_DIMENSION: u32 = 512;

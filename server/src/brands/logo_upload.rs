@@ -8,7 +8,7 @@ use crate::error::{ApiError, ApiResult};
 
 const MAX_FILE_MEGABYTES: usize = 10;
 const MAX_FILE_BYTES: usize = MAX_FILE_MEGABYTES * 1024 * 1024;
-/// Leaves room for the multipart boundaries and headers.
+/// Includes the multipart boundaries and headers.
 pub const MAX_UPLOAD_BODY_BYTES: usize = MAX_FILE_BYTES + 16 * 1024;
 
 /// Returns the content of the form's `file` field.

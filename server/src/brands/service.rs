@@ -124,7 +124,7 @@ pub async fn save_brand(
     Ok(brand)
 }
 
-/// Only a local business can do without a website.
+/// `website` is optional only when `category` is `Local`.
 fn validate_website(website: Option<String>, category: Category) -> ApiResult<Option<String>> {
     let website = website.unwrap_or_default();
     if website.trim().is_empty() && category == Category::Local {

@@ -82,13 +82,13 @@ async fn find_sort_keys(
     if let Some(currency) = ranked_currency {
         if unranked_cursor.is_none() {
             let select = matches.clone().limit(page_query.fetch_limit());
-            keys = find_ranked(&db, select, currency, cursor).await?;
+            keys = find_ranked_keys(&db, select, currency, cursor).await?;
         }
         matches = matches.filter(Column::Currency.ne(currency));
     }
     let remaining_count = page_query.fetch_limit() - keys.len() as u64;
     if remaining_count > 0 {
-        keys.extend(find_newest(&db, matches.limit(remaining_count), unranked_cursor).await?);
+        keys.extend(find_newest_keys(&db, matches.limit(remaining_count), unranked_cursor).await?);
     }
     db.commit().await?;
     Ok(keys)
@@ -107,7 +107,7 @@ fn get_planner_settings(query: &CampaignListQuery) -> &'static str {
     }
 }
 
-async fn find_ranked(
+async fn find_ranked_keys(
     db: &DatabaseTransaction,
     matches: Select<campaign::Entity>,
     currency: Currency,
@@ -132,7 +132,7 @@ async fn find_ranked(
     Ok(select.into_model().all(db).await?)
 }
 
-async fn find_newest(
+async fn find_newest_keys(
     db: &DatabaseTransaction,
     matches: Select<campaign::Entity>,
     cursor: Option<SortKey>,

@@ -58,7 +58,7 @@ pub struct CreateCampaignRequest {
     pub hold_days: Option<i32>,
     /// Limit on approved commission per UTC month.
     pub budget_cap: Option<DecimalInput>,
-    /// Lets a link code take the place of a click. Defaults to false.
+    /// Accepts a link code instead of a click id. Defaults to false.
     pub accepts_link_codes: Option<bool>,
 }
 

@@ -40,7 +40,7 @@ pub fn build_draft(
         category: request.category.unwrap_or(brand.category),
         conversion_event: request.conversion_event.unwrap_or(ConversionEvent::Signup),
         commission_type: request.commission_type,
-        commission_value: request.commission_value.parse("commissionValue")?,
+        commission_value: request.commission_value.parse_field("commissionValue")?,
         currency: request
             .currency
             .or(default_currency)
@@ -213,7 +213,7 @@ fn parse_optional_decimal(
     field: &'static str,
     input: Option<DecimalInput>,
 ) -> ApiResult<Option<Decimal>> {
-    input.map(|input| input.parse(field)).transpose()
+    input.map(|input| input.parse_field(field)).transpose()
 }
 
 fn discard_blank(text: Option<String>) -> Option<String> {

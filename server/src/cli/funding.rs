@@ -110,7 +110,7 @@ impl FundingCommand {
 
 /// Bank statements in many countries print one thousand as `1.000`, which would be recorded as 1.
 fn parse_typed_amount(input: &DecimalInput) -> anyhow::Result<Decimal> {
-    let amount = input.parse("amount")?;
+    let amount = input.parse_field("amount")?;
     ensure!(
         amount.scale() <= 2,
         "amount: expected at most 2 decimals and no thousands separator, got {amount}"

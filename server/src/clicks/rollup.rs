@@ -35,10 +35,10 @@ pub async fn roll_up_clicks(state: &AppState) -> ApiResult<()> {
             .await?
             .unwrap_or_default();
         for promoter_id in result.promoter_ids {
-            state.events.publish(promoter_id, Topic::Links);
+            state.events.publish_event(promoter_id, Topic::Links);
         }
         for owner_id in result.owner_ids {
-            state.events.publish(owner_id, Topic::Campaigns);
+            state.events.publish_event(owner_id, Topic::Campaigns);
         }
         if result.batch_count < MAX_BATCHES_PER_STATEMENT {
             let delay = DELAY_PER_CHANGE * result.change_count.unsigned_abs();

@@ -103,7 +103,7 @@ fn generate_click_id(now: DateTime<Utc>) -> Uuid {
         .into_uuid()
 }
 
-/// Unlike the `Query` extractor, this refuses nothing: a mangled link must still redirect.
+/// Unlike the `Query` extractor, this refuses nothing: a link with a malformed query must still redirect.
 fn find_parameter(request: &Request, expected_name: &str) -> Option<String> {
     form_urlencoded::parse(request.uri().query()?.as_bytes())
         .find(|(name, _)| name == expected_name)

@@ -92,7 +92,7 @@ pub fn build_conversion(
         refunded_amount: Decimal::ZERO,
         commission_percent: (attribution.commission_type == CommissionType::Percent)
             .then_some(attribution.commission_value),
-        commission: get_commission(attribution, sale.amount)?,
+        commission: calculate_sale_commission(attribution, sale.amount)?,
         currency: attribution.currency,
         state: ConversionState::Received,
         occurred_at,
@@ -113,7 +113,7 @@ pub fn build_conversion(
     })
 }
 
-pub fn get_commission(
+pub fn calculate_sale_commission(
     attribution: &Attribution,
     sale_amount: Option<Decimal>,
 ) -> Result<Decimal, SaleRefusal> {

@@ -38,7 +38,7 @@ pub struct Events {
 
 impl Events {
     /// Tells the user's streams on every instance that `topic` changed. Call it after the commit.
-    pub fn publish(&self, user_id: Uuid, topic: Topic) {
+    pub fn publish_event(&self, user_id: Uuid, topic: Topic) {
         lock_mutex(&self.unsent_events).insert(UserEvent { user_id, topic });
     }
 
@@ -52,7 +52,7 @@ impl Events {
     }
 
     /// Returns `None` when the user already has `max_stream_count` streams on this instance.
-    pub(super) fn subscribe(
+    pub(super) fn add_subscriber(
         &self,
         user_id: Uuid,
         max_stream_count: usize,
@@ -100,7 +100,7 @@ mod tests {
         let events = Events::default();
 
         for _ in 0..1000 {
-            events.publish(Uuid::nil(), Topic::Links);
+            events.publish_event(Uuid::nil(), Topic::Links);
         }
 
         assert_eq!(events.take_unsent_events().len(), 1);
@@ -109,7 +109,7 @@ mod tests {
     #[test]
     fn stalled_stream_drops_events_beyond_its_buffer() {
         let events = Events::default();
-        let mut receiver = events.subscribe(Uuid::nil(), 1).unwrap();
+        let mut receiver = events.add_subscriber(Uuid::nil(), 1).unwrap();
         let event = UserEvent {
             user_id: Uuid::nil(),
             topic: Topic::Links,
@@ -123,8 +123,8 @@ mod tests {
     #[test]
     fn closed_stream_does_not_count_toward_the_limit() {
         let events = Events::default();
-        drop(events.subscribe(Uuid::nil(), 1));
+        drop(events.add_subscriber(Uuid::nil(), 1));
 
-        assert!(events.subscribe(Uuid::nil(), 1).is_some());
+        assert!(events.add_subscriber(Uuid::nil(), 1).is_some());
     }
 }

@@ -1,6 +1,6 @@
 //! Live updates. An event names what changed for one user, and the app refetches it.
 //!
-//! `Events::publish` adds to an in-memory set, which the relay sends through PostgreSQL's NOTIFY.
+//! `Events::publish_event` adds to an in-memory set, which the relay sends through PostgreSQL's NOTIFY.
 //! Every instance listens, and forwards each event to that user's open streams.
 
 mod hub;

@@ -93,7 +93,7 @@ async fn forward_notifications(
 ) -> anyhow::Result<Infallible> {
     loop {
         let Ok(result) = timeout(PING_INTERVAL, listener.try_recv()).await else {
-            // A connection that only reads would never notice a peer that vanished.
+            // Reading alone would never detect a half-open connection.
             timeout(ACQUIRE_TIMEOUT, listener.execute("SELECT 1")).await??;
             continue;
         };

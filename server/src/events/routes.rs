@@ -43,7 +43,7 @@ async fn open_stream(
     let max_stream_count = state.config.max_streams_per_user.get();
     let receiver = state
         .events
-        .subscribe(user.user_id, max_stream_count)
+        .add_subscriber(user.user_id, max_stream_count)
         .ok_or_else(|| {
             ApiError::too_many_requests("too_many_streams", KEEP_ALIVE_INTERVAL)
                 .with_argument("max", max_stream_count)

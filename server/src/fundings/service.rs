@@ -83,7 +83,7 @@ pub async fn create_funding(
     let amount = request.amount.parse_positive_amount("amount", currency)?;
     let funding_id = Uuid::now_v7();
 
-    // If the insert fails, nobody learns the checkout's URL, so nobody can pay it.
+    // If the insert fails, the checkout's URL is never returned, so it cannot be paid.
     let checkout_request = CheckoutRequest {
         funding_id,
         amount,
@@ -105,6 +105,6 @@ pub async fn create_funding(
         ..Default::default()
     };
     let funding = new_funding.insert(&state.db).await?;
-    state.events.publish(owner.user_id, Topic::Funding);
+    state.events.publish_event(owner.user_id, Topic::Funding);
     Ok(funding)
 }

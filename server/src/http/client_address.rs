@@ -15,7 +15,7 @@ pub struct ClientAddress(pub IpAddr);
 
 impl ClientAddress {
     /// Reads `X-Forwarded-For` from the right, for as long as a trusted proxy wrote the entry.
-    fn resolve(peer_address: IpAddr, headers: &HeaderMap, trusted_proxies: &[IpNet]) -> Self {
+    fn from_peer(peer_address: IpAddr, headers: &HeaderMap, trusted_proxies: &[IpNet]) -> Self {
         let forwarded_addresses = headers
             .get_all("x-forwarded-for")
             .iter()
@@ -45,7 +45,7 @@ impl FromRequestParts<AppState> for ClientAddress {
         let ConnectInfo(peer) = ConnectInfo::<SocketAddr>::from_request_parts(parts, state)
             .await
             .map_err(ApiError::internal)?;
-        Ok(Self::resolve(
+        Ok(Self::from_peer(
             peer.ip(),
             &parts.headers,
             &state.config.trusted_proxies,
@@ -61,7 +61,7 @@ mod tests {
         let mut headers = HeaderMap::new();
         headers.insert("x-forwarded-for", forwarded_for.parse().unwrap());
         let trusted_proxies = ["10.0.0.0/8".parse().unwrap()];
-        ClientAddress::resolve(peer_address.parse().unwrap(), &headers, &trusted_proxies)
+        ClientAddress::from_peer(peer_address.parse().unwrap(), &headers, &trusted_proxies)
             .0
             .to_string()
     }

@@ -17,12 +17,13 @@ use crate::error::ApiResult;
 impl LedgerTransaction {
     /// Voids the promoter's unpaid conversions. Every brand that the promoter joined must be locked.
     pub async fn close_promoter_account(&mut self, promoter_id: Uuid) -> ApiResult<()> {
-        self.post_received(Column::PromoterId, promoter_id).await?;
+        self.post_received_conversions(Column::PromoterId, promoter_id)
+            .await?;
 
         let mut changed_balance_keys = HashSet::new();
         for state in [Pending, AwaitingFunds, Available] {
             let mut chunks = ConversionChunks::new(state, Column::PromoterId.eq(promoter_id));
-            while let Some(mut conversions) = chunks.next(self.db()).await? {
+            while let Some(mut conversions) = chunks.fetch_next(self.db()).await? {
                 changed_balance_keys.extend(collect_balance_keys(&conversions));
                 self.cancel_conversions(&mut conversions, CancellationCause::PromoterDeleted, None)
                     .await?;
@@ -48,9 +49,10 @@ impl LedgerTransaction {
         let approved_at = self.now();
         let mut changed_balance_keys = HashSet::new();
         for &campaign_id in &campaign_ids {
-            self.post_received(Column::CampaignId, campaign_id).await?;
+            self.post_received_conversions(Column::CampaignId, campaign_id)
+                .await?;
             let mut chunks = ConversionChunks::new(Pending, Column::CampaignId.eq(campaign_id));
-            while let Some(mut conversions) = chunks.next(self.db()).await? {
+            while let Some(mut conversions) = chunks.fetch_next(self.db()).await? {
                 changed_balance_keys.extend(collect_balance_keys(&conversions));
                 self.approve_without_reserving(&mut conversions, approved_at)
                     .await?;
@@ -62,7 +64,7 @@ impl LedgerTransaction {
         for campaign_id in campaign_ids {
             let mut chunks =
                 ConversionChunks::new(AwaitingFunds, Column::CampaignId.eq(campaign_id));
-            while let Some(mut conversions) = chunks.next(self.db()).await? {
+            while let Some(mut conversions) = chunks.fetch_next(self.db()).await? {
                 self.cancel_conversions(&mut conversions, CancellationCause::BrandDeleted, None)
                     .await?;
             }
@@ -72,9 +74,9 @@ impl LedgerTransaction {
 
     /// Posts the received conversions whose `column` equals `id`, whether or not the account is
     /// already marked as deleted.
-    async fn post_received(&mut self, column: Column, id: Uuid) -> ApiResult<()> {
+    async fn post_received_conversions(&mut self, column: Column, id: Uuid) -> ApiResult<()> {
         let mut chunks = ConversionChunks::new(Received, column.eq(id));
-        while let Some(mut conversions) = chunks.next(self.db()).await? {
+        while let Some(mut conversions) = chunks.fetch_next(self.db()).await? {
             self.create_brand_balances(collect_balance_keys(&conversions))
                 .await?;
             self.move_conversions(&mut conversions, Transition::Post)

@@ -24,7 +24,7 @@ impl ConversionChunks {
         }
     }
 
-    pub async fn next(
+    pub async fn fetch_next(
         &mut self,
         db: &impl ConnectionTrait,
     ) -> ApiResult<Option<Vec<conversion::Model>>> {

@@ -69,7 +69,7 @@ impl LedgerTransaction {
     pub async fn pay_conversions(&mut self, withdrawal: &withdrawal::Model) -> ApiResult<()> {
         self.move_withdrawal_amount(
             withdrawal,
-            select_attached(withdrawal),
+            select_attached_conversions(withdrawal),
             Transition::Pay {
                 withdrawal_id: withdrawal.id,
             },
@@ -81,7 +81,7 @@ impl LedgerTransaction {
     pub async fn release_conversions(&mut self, withdrawal: &withdrawal::Model) -> ApiResult<()> {
         self.move_withdrawal_amount(
             withdrawal,
-            select_attached(withdrawal),
+            select_attached_conversions(withdrawal),
             Transition::Release {
                 withdrawal_id: withdrawal.id,
             },
@@ -96,7 +96,7 @@ impl LedgerTransaction {
         transition: Transition<'_>,
     ) -> ApiResult<()> {
         let mut moved_amount = Decimal::ZERO;
-        while let Some(mut conversions) = chunks.next(self.db()).await? {
+        while let Some(mut conversions) = chunks.fetch_next(self.db()).await? {
             moved_amount += conversions
                 .iter()
                 .map(|conversion| conversion.commission)
@@ -119,7 +119,7 @@ impl LedgerTransaction {
     }
 }
 
-fn select_attached(withdrawal: &withdrawal::Model) -> ConversionChunks {
+fn select_attached_conversions(withdrawal: &withdrawal::Model) -> ConversionChunks {
     ConversionChunks::new(
         ConversionState::Processing,
         Column::WithdrawalId.eq(withdrawal.id),

@@ -6,7 +6,7 @@ use crate::config::Config;
 
 pub const LINK_CODE_LENGTH: usize = 8;
 
-/// Digits and capitals without the look-alikes 0, O, 1, I and L.
+/// Digits and uppercase letters, without the ambiguous 0, O, 1, I and L.
 const ALPHABET: &[u8] = b"23456789ABCDEFGHJKMNPQRSTUVWXYZ";
 
 pub fn generate_code(length: usize) -> String {
@@ -50,7 +50,7 @@ mod tests {
     }
 
     #[test]
-    fn generated_code_has_no_look_alikes() {
+    fn generated_code_has_no_ambiguous_characters() {
         assert!(!generate_code(10_000).contains(['0', 'O', '1', 'I', 'L']));
     }
 

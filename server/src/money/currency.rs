@@ -40,7 +40,7 @@ impl Currency {
         rounded_amount
     }
 
-    /// Accepts withdrawn currencies too, so that stored rows stay readable after a withdrawal.
+    /// Accepts superseded currencies too, so that stored rows stay readable when ISO 4217 changes.
     fn from_iso_code(code: &str) -> Result<Self, UnsupportedCurrencyError> {
         iso_currency::Currency::from_code(code)
             .and_then(|currency| {

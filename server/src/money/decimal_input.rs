@@ -49,7 +49,7 @@ impl DecimalInput {
     }
 
     /// Parses the value; a refusal names `field`.
-    pub fn parse(&self, field: &'static str) -> ApiResult<Decimal> {
+    pub fn parse_field(&self, field: &'static str) -> ApiResult<Decimal> {
         self.to_decimal()
             .map_err(|error| error.into_field_error(field))
     }
@@ -60,7 +60,7 @@ impl DecimalInput {
         field: &'static str,
         currency: Currency,
     ) -> ApiResult<Decimal> {
-        validate_positive_amount(field, self.parse(field)?, currency)
+        validate_positive_amount(field, self.parse_field(field)?, currency)
     }
 }
 

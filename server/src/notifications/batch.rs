@@ -123,7 +123,7 @@ pub struct NotificationBatch {
 }
 
 impl NotificationBatch {
-    pub fn add(&mut self, notification: NewNotification, now: DateTime<Utc>) {
+    pub fn add_notification(&mut self, notification: NewNotification, now: DateTime<Utc>) {
         let Some(group_key) = notification.build_group_key(now) else {
             self.ungrouped.push(notification);
             return;

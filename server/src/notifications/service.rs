@@ -64,7 +64,7 @@ pub async fn mark_read(state: &AppState, user_id: Uuid, ids: Option<Vec<Uuid>>) 
         .filter(Column::Id.in_subquery(unread_ids.into_query()))
         .exec(&state.db)
         .await?;
-    state.events.publish(user_id, Topic::Notifications);
+    state.events.publish_event(user_id, Topic::Notifications);
     Ok(())
 }
 

@@ -19,7 +19,7 @@ pub async fn save_challenge(
     user_id: Option<Uuid>,
     ceremony_state: impl Serialize,
 ) -> ApiResult<Uuid> {
-    // Random, unlike other ids: whoever knows it can use the challenge up.
+    // Random, unlike other ids: any client that knows it can consume the challenge.
     let challenge_id = Uuid::new_v4();
     let challenge = ActiveModel {
         id: Set(challenge_id),

@@ -79,7 +79,7 @@ pub async fn finish_registration(
         result => result?,
     };
     transaction.commit().await?;
-    state.events.publish(user_id, Topic::Account);
+    state.events.publish_event(user_id, Topic::Account);
     Ok(passkey)
 }
 

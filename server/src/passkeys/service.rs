@@ -30,7 +30,7 @@ pub async fn delete_passkey(state: &AppState, user_id: Uuid, passkey_id: Uuid) -
     if result.rows_affected == 0 {
         return Err(ApiError::not_found());
     }
-    state.events.publish(user_id, Topic::Account);
+    state.events.publish_event(user_id, Topic::Account);
     Ok(())
 }
 

@@ -4,7 +4,7 @@ use url::Url;
 use super::{Checkout, CheckoutRequest, PaymentsProvider, PayoutRequest, PayoutResult};
 use crate::links::code::generate_code;
 
-/// The payer types the reference into a bank's form, so it is short and has no look-alikes.
+/// The payer types the reference into a bank's form, so it is short and unambiguous.
 const REFERENCE_CODE_LENGTH: usize = 8;
 
 /// Payments that the operator makes outside the server, and records with the `funding` and

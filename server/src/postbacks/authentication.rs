@@ -62,7 +62,9 @@ async fn record_wrong_secret(state: &AppState, attribution: &Attribution) -> Api
         .exec(&state.db)
         .await?;
     if result.rows_affected > 0 {
-        state.events.publish(attribution.owner_id, Topic::Campaigns);
+        state
+            .events
+            .publish_event(attribution.owner_id, Topic::Campaigns);
     }
     Ok(())
 }

@@ -16,7 +16,7 @@ pub struct PostbackRequest {
     /// At most 200 characters. A JSON number is also accepted.
     pub order_ref: String,
     pub click_id: Option<String>,
-    /// Takes the place of `clickId` when the campaign accepts link codes.
+    /// An alternative to `clickId` when the campaign accepts link codes.
     pub link_code: Option<String>,
     /// Required for a percent commission.
     pub sale_amount: Option<DecimalInput>,

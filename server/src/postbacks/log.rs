@@ -47,7 +47,9 @@ pub(super) async fn log_postback(
         .db
         .execute_raw(build_statement(include_str!("prune_log.sql"), values))
         .await?;
-    state.events.publish(attribution.owner_id, Topic::Campaigns);
+    state
+        .events
+        .publish_event(attribution.owner_id, Topic::Campaigns);
     Ok(())
 }
 

@@ -8,7 +8,8 @@ use super::parameters::{Parameters, build_missing_error, build_refusal, quote_va
 use crate::conversions::attribution::{Attribution, Referral};
 use crate::conversions::queries::find_by_order_ref;
 use crate::conversions::recording::{
-    RecordingResult, Sale, SaleRefusal, build_conversion, get_commission, record_conversion,
+    RecordingResult, Sale, SaleRefusal, build_conversion, calculate_sale_commission,
+    record_conversion,
 };
 use crate::entities::campaign::CampaignStatus;
 use crate::entities::conversion::ConversionSource;
@@ -77,7 +78,7 @@ async fn validate_test_sale(
             CampaignStatus::Draft | CampaignStatus::Active
         );
     let commission = if uses_test_click {
-        get_commission(attribution, sale.amount)
+        calculate_sale_commission(attribution, sale.amount)
     } else {
         build_conversion(attribution, sale, state.clock.now())
             .map(|details| details.conversion.commission)

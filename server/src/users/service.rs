@@ -85,6 +85,6 @@ pub(super) async fn save_changes(
         .filter(user::Column::DeletedAt.is_null())
         .exec_with_returning(&state.db)
         .await?;
-    state.events.publish(user_id, Topic::Account);
+    state.events.publish_event(user_id, Topic::Account);
     updated_users.pop().ok_or_else(ApiError::unauthorized)
 }

@@ -34,7 +34,7 @@ pub async fn send_due_payouts(state: &AppState) -> ApiResult<()> {
     {
         state
             .events
-            .publish(withdrawal.promoter_id, Topic::Earnings);
+            .publish_event(withdrawal.promoter_id, Topic::Earnings);
         send_payout(state, &withdrawal).await?;
     }
     Ok(())

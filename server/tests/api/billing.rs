@@ -40,7 +40,7 @@ async fn submit_as_new_brand(app: &TestApp, receipt: &str) -> TestResponse {
 }
 
 async fn run_jobs_after(app: &TestApp, duration: TimeDelta) {
-    app.clock.advance(duration);
+    app.clock.advance_time(duration);
     app.run_jobs().await;
 }
 

@@ -78,7 +78,7 @@ async fn previous_secret_is_accepted_within_24_hours() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
 
     rotate_secret(&referral, false).await;
-    app.clock.advance(TimeDelta::hours(23));
+    app.clock.advance_time(TimeDelta::hours(23));
 
     referral.send_postback(json!({})).await.assert_status(201);
 }
@@ -89,7 +89,7 @@ async fn previous_secret_expires_after_24_hours() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
 
     rotate_secret(&referral, false).await;
-    app.clock.advance(TimeDelta::hours(24));
+    app.clock.advance_time(TimeDelta::hours(24));
 
     referral.send_postback(json!({})).await.assert_status(401);
 }

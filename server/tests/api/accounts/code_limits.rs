@@ -49,7 +49,7 @@ async fn refusal_says_when_to_retry() {
     let app = TestApp::start().await;
     app.clock.freeze_at(app.state.clock.now());
     request_five_codes(&app.create_client()).await;
-    app.clock.advance(TimeDelta::minutes(3));
+    app.clock.advance_time(TimeDelta::minutes(3));
 
     let response = app.create_client().request_code(EMAIL).await;
 
@@ -66,7 +66,7 @@ async fn client_gets_twenty_codes_a_day() {
     let client = app.create_client();
     for _ in 0..4 {
         request_five_codes(&client).await;
-        app.clock.advance(TimeDelta::minutes(15));
+        app.clock.advance_time(TimeDelta::minutes(15));
     }
 
     client
@@ -191,7 +191,7 @@ async fn queued_sign_ins_do_not_block_reads() {
 async fn job_deletes_codes_and_attempts_after_a_day() {
     let app = TestApp::start().await;
     app.obtain_code(EMAIL).await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
 
     app.run_jobs().await;
 

@@ -42,7 +42,7 @@ async fn session_expires_after_ninety_idle_days() {
     let user = app.create_user().await;
 
     app.clock
-        .advance(TimeDelta::days(90) + TimeDelta::seconds(1));
+        .advance_time(TimeDelta::days(90) + TimeDelta::seconds(1));
 
     user.get("/me").await.assert_error(401, "unauthorized");
 }
@@ -53,7 +53,7 @@ async fn use_extends_the_session() {
     let user = app.create_user().await;
 
     for _ in 0..2 {
-        app.clock.advance(TimeDelta::days(89));
+        app.clock.advance_time(TimeDelta::days(89));
         app.run_jobs().await;
         user.get("/me").await.assert_status(200);
     }

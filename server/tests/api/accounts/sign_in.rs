@@ -105,7 +105,7 @@ async fn resend_leaves_the_previous_codes_valid() {
 async fn code_is_valid_after_nine_minutes() {
     let app = TestApp::start().await;
     let code = app.obtain_code(EMAIL).await;
-    app.clock.advance(TimeDelta::minutes(9));
+    app.clock.advance_time(TimeDelta::minutes(9));
     app.run_jobs().await;
 
     let response = app.create_client().verify_code(EMAIL, &code).await;
@@ -117,7 +117,7 @@ async fn code_is_valid_after_nine_minutes() {
 async fn code_expires_after_ten_minutes() {
     let app = TestApp::start().await;
     let code = app.obtain_code(EMAIL).await;
-    app.clock.advance(TimeDelta::minutes(10));
+    app.clock.advance_time(TimeDelta::minutes(10));
 
     let response = app.create_client().verify_code(EMAIL, &code).await;
 

@@ -17,7 +17,7 @@ async fn lowering_the_cap_to_the_approved_total_pauses_the_campaign() {
     let app = TestApp::start().await;
     let campaign = create_campaign_with_cap(&app, "100.00").await;
 
-    let response = campaign.update(json!({ "budgetCap": "8.00" })).await;
+    let response = campaign.update_fields(json!({ "budgetCap": "8.00" })).await;
 
     response.assert_json(json!({ "status": "paused", "pauseReason": "budget_cap" }));
 }
@@ -37,7 +37,9 @@ async fn raising_the_cap_does_not_resume_the_campaign() {
     let app = TestApp::start().await;
     let campaign = create_campaign_with_cap(&app, "8.00").await;
 
-    let response = campaign.update(json!({ "budgetCap": "100.00" })).await;
+    let response = campaign
+        .update_fields(json!({ "budgetCap": "100.00" }))
+        .await;
 
     response.assert_json(json!({ "status": "paused" }));
 }
@@ -50,7 +52,7 @@ async fn raising_or_removing_the_cap_allows_publishing() {
         let campaign = create_campaign_with_cap(&app, "8.00").await;
 
         campaign
-            .update(json!({ "budgetCap": cap }))
+            .update_fields(json!({ "budgetCap": cap }))
             .await
             .assert_status(200);
 
@@ -66,7 +68,7 @@ async fn next_month_allows_publishing() {
     let app = TestApp::start().await;
     let campaign = create_campaign_with_cap(&app, "8.00").await;
 
-    app.clock.advance(TimeDelta::days(30));
+    app.clock.advance_time(TimeDelta::days(30));
 
     campaign
         .change_status("publish")

@@ -142,7 +142,7 @@ async fn brand_in_grace_can_create_a_campaign() {
     app.run_command(&["plan", "activate", &owner.email, "--days", "1"])
         .await
         .unwrap();
-    app.clock.advance(TimeDelta::days(2));
+    app.clock.advance_time(TimeDelta::days(2));
     app.run_jobs().await;
 
     let response = send_campaign(&owner, CampaignBuilder::new()).await;

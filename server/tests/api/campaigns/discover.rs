@@ -178,7 +178,7 @@ async fn draft_that_changed_its_currency_is_ranked_in_the_new_one() {
         .create_draft(&app)
         .await;
     campaign
-        .update(json!({ "currency": "USD" }))
+        .update_fields(json!({ "currency": "USD" }))
         .await
         .assert_status(200);
     campaign.change_status("publish").await.assert_status(200);

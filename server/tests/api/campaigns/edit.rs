@@ -9,7 +9,7 @@ async fn every_field_of_a_draft_can_change() {
     let campaign = CampaignBuilder::new().create_draft(&app).await;
     let changes = build_non_default_fields();
 
-    let response = campaign.update(changes.clone()).await;
+    let response = campaign.update_fields(changes.clone()).await;
 
     response.assert_json(changes);
 }
@@ -23,7 +23,7 @@ async fn absent_fields_keep_their_values() {
     let campaign = builder.publish(&app).await;
     let expected = campaign.owner.get(&campaign.build_path("")).await.json();
 
-    let response = campaign.update(json!({})).await;
+    let response = campaign.update_fields(json!({})).await;
 
     assert_eq!(response.json(), expected);
 }
@@ -38,7 +38,7 @@ async fn null_clears_the_optional_fields() {
     let campaign = builder.publish(&app).await;
     let changes = json!({ "terms": null, "destinationUrl": null, "budgetCap": null });
 
-    let response = campaign.update(changes.clone()).await;
+    let response = campaign.update_fields(changes.clone()).await;
 
     response.assert_json(changes);
 }
@@ -48,7 +48,9 @@ async fn campaign_without_a_destination_must_keep_link_codes() {
     let app = TestApp::start().await;
     let campaign = CampaignBuilder::new().with_offer_page().publish(&app).await;
 
-    let response = campaign.update(json!({ "acceptsLinkCodes": false })).await;
+    let response = campaign
+        .update_fields(json!({ "acceptsLinkCodes": false }))
+        .await;
 
     response.assert_field_error("destinationUrl");
 }
@@ -66,7 +68,7 @@ async fn stored_commission_must_fit_a_new_currency_or_type() {
         json!({ "commissionType": "percent" }),
     ] {
         campaign
-            .update(changes)
+            .update_fields(changes)
             .await
             .assert_field_error("commissionValue");
     }
@@ -80,7 +82,7 @@ async fn currency_and_commission_type_are_fixed_at_first_publication() {
 
     for (field, value) in [("currency", "EUR"), ("commissionType", "fixed")] {
         campaign
-            .update(json!({ field: value }))
+            .update_fields(json!({ field: value }))
             .await
             .assert_field_error(field);
     }
@@ -92,7 +94,7 @@ async fn fixed_fields_can_be_sent_unchanged() {
     let campaign = CampaignBuilder::new().publish(&app).await;
 
     let response = campaign
-        .update(json!({ "currency": "USD", "commissionType": "percent" }))
+        .update_fields(json!({ "currency": "USD", "commissionType": "percent" }))
         .await;
 
     response.assert_status(200);
@@ -104,7 +106,9 @@ async fn archived_campaign_cannot_be_edited() {
     let campaign = CampaignBuilder::new().publish(&app).await;
     campaign.change_status("archive").await.assert_status(200);
 
-    let response = campaign.update(json!({ "title": "New title" })).await;
+    let response = campaign
+        .update_fields(json!({ "title": "New title" }))
+        .await;
 
     response.assert_error(409, "campaign_archived");
 }
@@ -127,7 +131,7 @@ async fn promoter_is_notified_of_a_new_commission() {
         let promoter = app.create_link(&campaign).await.promoter;
 
         campaign
-            .update(json!({ "commissionValue": "15" }))
+            .update_fields(json!({ "commissionValue": "15" }))
             .await
             .assert_status(200);
 
@@ -148,7 +152,7 @@ async fn edit_that_keeps_the_commission_sends_no_notification() {
     let promoter = app.create_link(&campaign).await.promoter;
 
     campaign
-        .update(json!({ "title": "New title", "commissionValue": "12.00" }))
+        .update_fields(json!({ "title": "New title", "commissionValue": "12.00" }))
         .await
         .assert_status(200);
 

@@ -71,7 +71,7 @@ async fn sales_by_code_give_no_earnings_per_click() {
     let referral = app
         .create_referral(CampaignBuilder::new().with_link_codes().with_hold_days(0))
         .await;
-    app.clock.advance(TimeDelta::days(90));
+    app.clock.advance_time(TimeDelta::days(90));
     for _ in 0..10 {
         let overrides = json!({ "clickId": null, "linkCode": referral.link.code });
         referral.send_postback(overrides).await.assert_status(201);
@@ -89,13 +89,13 @@ async fn record_covers_90_days() {
     let referral = app.create_referral(CampaignBuilder::new()).await;
     decide_sales(&referral, 10, 0).await;
 
-    app.clock.advance(TimeDelta::days(89));
+    app.clock.advance_time(TimeDelta::days(89));
     assert_eq!(
         get_record(&app, &referral.campaign).await["approvalRate"],
         1.0
     );
 
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
     assert_unrated(&get_record(&app, &referral.campaign).await);
 }
 

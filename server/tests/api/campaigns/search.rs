@@ -89,7 +89,7 @@ async fn search_follows_an_edited_description() {
     let campaign = CampaignBuilder::new().publish(&app).await;
 
     campaign
-        .update(json!({ "description": "Roasted weekly" }))
+        .update_fields(json!({ "description": "Roasted weekly" }))
         .await
         .assert_status(200);
 

@@ -8,7 +8,7 @@ async fn create_campaign_with_expired_plan(app: &TestApp) -> TestCampaign {
         .await
         .unwrap();
     let campaign = CampaignBuilder::new().with_owner(&owner).publish(app).await;
-    app.clock.advance(TimeDelta::days(9));
+    app.clock.advance_time(TimeDelta::days(9));
     app.run_jobs().await;
     campaign
 }

@@ -31,7 +31,7 @@ impl BlockedClick {
         self.blocker.execute_unprepared(sql).await.unwrap();
     }
 
-    async fn unblock(self) -> TestResponse {
+    async fn release_lock(self) -> TestResponse {
         self.blocker.commit().await.unwrap();
         self.request.await.unwrap()
     }
@@ -45,7 +45,7 @@ async fn redirect_waits_for_the_commit_of_its_click() {
     let click = BlockedClick::start(&app, &link, LOCK_CLICKS).await;
 
     assert!(!click.request.is_finished());
-    click.unblock().await.assert_status(302);
+    click.release_lock().await.assert_status(302);
     assert_eq!(count_stored_clicks(&app).await, 1);
 }
 
@@ -57,7 +57,7 @@ async fn lost_connection_is_retried() {
 
     click.terminate_connection().await;
 
-    click.unblock().await.assert_status(302);
+    click.release_lock().await.assert_status(302);
     assert_eq!(get_click_count(&app, &link).await, 1);
 }
 
@@ -79,7 +79,7 @@ async fn unique_violation_on_a_retry_means_that_the_click_is_stored() {
 
     click.terminate_connection().await;
 
-    click.unblock().await.assert_status(302);
+    click.release_lock().await.assert_status(302);
     assert_eq!(count_stored_clicks(&app).await, 1);
 }
 
@@ -92,7 +92,7 @@ async fn click_in_flight_is_stored_at_shutdown() {
     app.state.shutdown.cancel();
     wait_until(async || TcpStream::connect(app.address).await.is_err()).await;
 
-    click.unblock().await.assert_status(302);
+    click.release_lock().await.assert_status(302);
     assert_eq!(count_stored_clicks(&app).await, 1);
 }
 

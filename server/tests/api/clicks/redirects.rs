@@ -139,7 +139,7 @@ async fn changed_destination_applies_at_once_on_the_same_instance() {
 
     referral
         .campaign
-        .update(json!({ "destinationUrl": "new.example" }))
+        .update_fields(json!({ "destinationUrl": "new.example" }))
         .await
         .assert_status(200);
 
@@ -160,7 +160,7 @@ async fn changed_destination_reaches_an_instance_that_cached_the_link() {
     second_instance.create_click(&link).await;
 
     campaign
-        .update(json!({ "destinationUrl": "new.example" }))
+        .update_fields(json!({ "destinationUrl": "new.example" }))
         .await
         .assert_status(200);
 

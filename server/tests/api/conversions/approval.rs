@@ -27,7 +27,7 @@ async fn conversion_stays_pending_during_hold() {
         .await;
     referral.record_sale().await;
 
-    app.clock.advance(TimeDelta::days(13));
+    app.clock.advance_time(TimeDelta::days(13));
     app.process_conversions().await;
 
     assert_json_includes(
@@ -44,12 +44,12 @@ async fn conversion_is_approved_after_hold_in_force_at_click() {
         .await;
     referral
         .campaign
-        .update(json!({ "holdDays": 60 }))
+        .update_fields(json!({ "holdDays": 60 }))
         .await
         .assert_status(200);
     referral.record_sale().await;
 
-    app.clock.advance(TimeDelta::days(14));
+    app.clock.advance_time(TimeDelta::days(14));
     app.process_conversions().await;
 
     assert_json_includes(

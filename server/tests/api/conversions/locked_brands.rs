@@ -51,7 +51,7 @@ async fn skipped_conversion_is_counted_once_after_the_lock_is_released() {
     let app = TestApp::start().await;
     let referral = record_sales(&app, 1).await;
     let lock = lock_brand(&app, &referral).await;
-    app.clock.advance(TimeDelta::minutes(1));
+    app.clock.advance_time(TimeDelta::minutes(1));
     app.start_workers();
     app.start_second_instance().await.start_workers();
     app.wait_for_blocked_queries(2).await;
@@ -69,7 +69,7 @@ async fn brand_whose_lock_is_never_free_is_not_starved() {
     let app = TestApp::start().await;
     let referral = record_sales(&app, 1).await;
     let first_lock = lock_brand(&app, &referral).await;
-    app.clock.advance(TimeDelta::minutes(1));
+    app.clock.advance_time(TimeDelta::minutes(1));
     app.start_workers();
     app.wait_for_blocked_query().await;
 

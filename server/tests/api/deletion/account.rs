@@ -83,7 +83,7 @@ async fn processing_withdrawal_blocks_deletion_until_it_is_paid() {
         .await
         .assert_error(409, "withdrawal_in_progress");
 
-    app.clock.advance(TimeDelta::minutes(1));
+    app.clock.advance_time(TimeDelta::minutes(1));
     app.send_payouts().await;
 
     delete_account(&app, &promoter).await;

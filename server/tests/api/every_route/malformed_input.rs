@@ -160,7 +160,7 @@ async fn no_body_causes_a_server_error() {
     }
 
     // The values that were accepted must not fail later either.
-    app.clock.advance(chrono::TimeDelta::days(60));
+    app.clock.advance_time(chrono::TimeDelta::days(60));
     app.run_jobs().await;
     app.assert_audit_passes().await;
 }

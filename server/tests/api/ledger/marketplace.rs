@@ -169,7 +169,7 @@ impl Marketplace {
                 true
             }
             Operation::AdvanceDays(day_count) => {
-                app.clock.advance(TimeDelta::days(day_count));
+                app.clock.advance_time(TimeDelta::days(day_count));
                 true
             }
         }

@@ -62,25 +62,28 @@ fn money_invariants_hold_after_every_operation() {
 }
 
 fn generate_operation() -> impl Strategy<Value = Operation> {
-    let index = any::<Index>;
-    let amount = |max_cents: i64| (1..max_cents).prop_map(|cents| Decimal::new(cents, 2));
+    let generate_index = any::<Index>;
+    let generate_amount = |max_cents: i64| (1..max_cents).prop_map(|cents| Decimal::new(cents, 2));
     let payout_modes = vec![
         PayoutMode::Complete,
         PayoutMode::Fail,
         PayoutMode::PayThenTimeOut,
     ];
     prop_oneof![
-        50 => (index(), amount(20_000)).prop_map(|(index, amount)| Operation::SendPostback(index, amount)),
-        20 => index().prop_map(Operation::Approve),
-        8 => index().prop_map(Operation::Reject),
-        6 => index().prop_map(Operation::Void),
-        14 => (index(), prop::option::of(amount(5_000)))
+        50 => (generate_index(), generate_amount(20_000))
+            .prop_map(|(index, amount)| Operation::SendPostback(index, amount)),
+        20 => generate_index().prop_map(Operation::Approve),
+        8 => generate_index().prop_map(Operation::Reject),
+        6 => generate_index().prop_map(Operation::Void),
+        14 => (generate_index(), prop::option::of(generate_amount(5_000)))
             .prop_map(|(index, amount)| Operation::RefundSale(index, amount)),
-        20 => (index(), 1..60_u32).prop_map(|(index, amount)| Operation::Fund(index, amount)),
-        8 => (index(), 1..15_u32).prop_map(|(index, amount)| Operation::RefundFunds(index, amount)),
-        40 => index().prop_map(Operation::Withdraw),
-        2 => index().prop_map(Operation::DeletePromoter),
-        2 => index().prop_map(Operation::DeleteBrandOwner),
+        20 => (generate_index(), 1..60_u32)
+            .prop_map(|(index, amount)| Operation::Fund(index, amount)),
+        8 => (generate_index(), 1..15_u32)
+            .prop_map(|(index, amount)| Operation::RefundFunds(index, amount)),
+        40 => generate_index().prop_map(Operation::Withdraw),
+        2 => generate_index().prop_map(Operation::DeletePromoter),
+        2 => generate_index().prop_map(Operation::DeleteBrandOwner),
         25 => select(payout_modes).prop_map(Operation::RunJobs),
         12 => (1..6_i64).prop_map(Operation::AdvanceDays),
     ]

@@ -89,7 +89,7 @@ async fn summary_adds_up_the_clicks_of_today_on_every_link() {
     let other_campaign = CampaignBuilder::new().publish(&app).await;
     let other_link = app.join_campaign(&other_campaign, &link.promoter).await;
     app.create_click(&link).await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
     app.create_click(&link).await;
     app.create_click(&other_link).await;
     app.run_jobs().await;

@@ -40,7 +40,7 @@ async fn challenge_works_once() {
 async fn challenge_expires_after_five_minutes() {
     let fixture = Fixture::create().await;
     let assertion = fixture.create_assertion(ORIGIN).await;
-    fixture.app.clock.advance(TimeDelta::minutes(5));
+    fixture.app.clock.advance_time(TimeDelta::minutes(5));
 
     let response = fixture.send_assertion(assertion).await;
 

@@ -104,7 +104,9 @@ async fn start_of_processing_reaches_the_promoters_stream() {
     flush_events(&app.state).await;
     let mut stream = promoter.open_stream().await;
     // Events of the set-up can still be in transit; they all precede this one.
-    app.state.events.publish(promoter.user_id, Topic::Funding);
+    app.state
+        .events
+        .publish_event(promoter.user_id, Topic::Funding);
     stream.wait_for_topic("funding").await;
 
     app.send_payouts().await;
@@ -131,7 +133,7 @@ async fn provider_that_pays_and_then_times_out_has_paid_once() {
     let (app, promoter) = start_with_withdrawal(PayoutMode::PayThenTimeOut).await;
     app.send_payouts().await;
 
-    app.clock.advance(TimeDelta::seconds(10));
+    app.clock.advance_time(TimeDelta::seconds(10));
     app.send_payouts().await;
 
     assert_paid_once(&app, &promoter).await;
@@ -161,7 +163,7 @@ async fn retries_back_off() {
     for _ in 0..8 {
         app.send_payouts().await;
         request_counts.push(app.payments.get_payout_request_count());
-        app.clock.advance(TimeDelta::seconds(10));
+        app.clock.advance_time(TimeDelta::seconds(10));
     }
 
     assert_eq!(request_counts, [1, 2, 2, 3, 3, 3, 3, 4]);
@@ -197,7 +199,7 @@ async fn payout_interrupted_by_a_crash_completes_after_its_lease() {
     let (app, promoter) = start_with_withdrawal(PayoutMode::PayThenHang).await;
     start_payout_job(&app).await.abort();
 
-    app.clock.advance(TimeDelta::seconds(30));
+    app.clock.advance_time(TimeDelta::seconds(30));
     app.start_second_instance().await.send_payouts().await;
 
     assert_paid_once(&app, &promoter).await;

@@ -81,7 +81,7 @@ async fn stream_resumes_after_a_database_outage() {
     app.database.allow_connections().await;
     assert_eq!(stream.read_topic().await.unwrap(), "resync");
 
-    app.state.events.publish(user.user_id, Topic::Links);
+    app.state.events.publish_event(user.user_id, Topic::Links);
 
     assert_eq!(stream.read_topic().await.unwrap(), "links");
 }
@@ -98,7 +98,7 @@ async fn jobs_resume_after_a_database_outage() {
     owner.get("/health").await.assert_status(503);
 
     app.database.allow_connections().await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
 
     wait_until(async || owner.get("/me/brand").await.parse_body()["planStatus"] == "grace").await;
 }

@@ -27,10 +27,10 @@ async fn user_receives_only_their_own_events() {
     let (mut stream, mut other_stream) = (user.open_stream().await, other_user.open_stream().await);
     app.state
         .events
-        .publish(other_user.user_id, Topic::Earnings);
+        .publish_event(other_user.user_id, Topic::Earnings);
     other_stream.wait_for_topic("earnings").await;
 
-    app.state.events.publish(user.user_id, Topic::Links);
+    app.state.events.publish_event(user.user_id, Topic::Links);
 
     assert_eq!(stream.read_topic().await.unwrap(), "links");
 }
@@ -41,7 +41,7 @@ async fn event_reaches_every_stream_of_its_user() {
     let user = app.create_user().await;
     let streams = join_all([user.open_stream(), user.open_stream()]).await;
 
-    app.state.events.publish(user.user_id, Topic::Funding);
+    app.state.events.publish_event(user.user_id, Topic::Funding);
 
     for mut stream in streams {
         assert_eq!(stream.read_topic().await.unwrap(), "funding");
@@ -55,7 +55,9 @@ async fn events_that_exceed_one_notify_payload_are_delivered() {
     let mut stream = user.open_stream().await;
 
     for user_id in (0..1000).map(Uuid::from_u128).chain([user.user_id]) {
-        app.state.events.publish(user_id, Topic::Notifications);
+        app.state
+            .events
+            .publish_event(user_id, Topic::Notifications);
     }
     flush_events(&app.state).await;
 

@@ -94,10 +94,10 @@ async fn shortened_cookie_window_does_not_apply_to_earlier_click() {
 
     referral
         .campaign
-        .update(json!({ "cookieDays": 1 }))
+        .update_fields(json!({ "cookieDays": 1 }))
         .await
         .assert_status(200);
-    app.clock.advance(TimeDelta::days(10));
+    app.clock.advance_time(TimeDelta::days(10));
 
     referral.send_postback(json!({})).await.assert_status(201);
 }

@@ -81,7 +81,7 @@ async fn conversion_uses_commission_in_force_at_click() {
         .await;
     referral
         .campaign
-        .update(json!({ "commissionValue": "1" }))
+        .update_fields(json!({ "commissionValue": "1" }))
         .await
         .assert_status(200);
 
@@ -98,7 +98,7 @@ async fn click_after_edit_uses_new_commission() {
         .await;
     referral
         .campaign
-        .update(json!({ "commissionValue": "1" }))
+        .update_fields(json!({ "commissionValue": "1" }))
         .await
         .assert_status(200);
     let later_referral = app.open_referral(&referral.campaign, &referral.link).await;

@@ -2,7 +2,7 @@ use serde_json::json;
 use test_support::{CampaignBuilder, TestApp};
 
 #[tokio::test]
-async fn link_code_takes_place_of_click_in_any_letter_case() {
+async fn link_code_in_any_letter_case_attributes_the_sale() {
     let app = TestApp::start().await;
     let referral = app
         .create_referral(CampaignBuilder::new().with_link_codes())

@@ -20,7 +20,7 @@ async fn url_expires_after_five_minutes() {
     let app = TestApp::start().await;
     let (_, url) = create_promoter_with_url(&app).await;
 
-    app.clock.advance(TimeDelta::minutes(5));
+    app.clock.advance_time(TimeDelta::minutes(5));
 
     assert_download_refused(&app, &url).await;
 }

@@ -56,7 +56,7 @@ async fn day_adds_up_every_promoter() {
         app.create_conversion(&campaign, &app.create_link(&campaign).await)
             .await;
     }
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
 
     let stats = get_stats(&app, &campaign).await.json();
 
@@ -77,7 +77,7 @@ async fn budget_shows_the_approvals_of_this_month_and_everything_pending() {
         )
         .await;
     for _ in 0..2 {
-        app.clock.advance(TimeDelta::days(14));
+        app.clock.advance_time(TimeDelta::days(14));
         referral.record_approved_sale().await;
         referral.record_sale().await;
     }

@@ -70,11 +70,11 @@ async fn totals_cover_only_the_period() {
     let app = TestApp::start().await;
     let referral = app.create_referral(CampaignBuilder::new()).await;
     referral.record_sale().await;
-    app.clock.advance(TimeDelta::days(1));
+    app.clock.advance_time(TimeDelta::days(1));
     app.create_click(&referral.link).await;
     app.create_conversion(&referral.campaign, &referral.link)
         .await;
-    app.clock.advance(TimeDelta::days(6));
+    app.clock.advance_time(TimeDelta::days(6));
 
     let response = get_stats(&app, &referral.link, "?days=7").await;
 

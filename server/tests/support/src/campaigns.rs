@@ -128,7 +128,7 @@ impl TestCampaign {
     }
 
     /// Sends `changes` as the owner.
-    pub async fn update(&self, changes: Value) -> TestResponse {
+    pub async fn update_fields(&self, changes: Value) -> TestResponse {
         self.owner.patch(&self.build_path(""), changes).await
     }
 

@@ -22,7 +22,7 @@ impl FakeClock {
         };
     }
 
-    /// Stops the clock at `time`, for tests of exact boundaries. `advance` still moves it.
+    /// Stops the clock at `time`, for tests of exact boundaries. `advance_time` still moves it.
     pub fn freeze_at(&self, time: DateTime<Utc>) {
         *self.0.lock().unwrap() = ClockState {
             frozen_at: Some(time),
@@ -30,7 +30,7 @@ impl FakeClock {
         };
     }
 
-    pub fn advance(&self, duration: TimeDelta) {
+    pub fn advance_time(&self, duration: TimeDelta) {
         self.0.lock().unwrap().offset += duration;
     }
 }
