@@ -116,6 +116,14 @@ test('a missed renewal starts 7 days of grace', async ({ scenario }) => {
     planStatus: 'grace',
     planGraceEndsAt: expect.stringContaining('2026-07-17'),
   });
+});
+
+test('the start of grace notifies the owner', async ({ scenario }) => {
+  const owner = await scenario.createBrandOwner();
+
+  await scenario.advanceClock(31);
+  await scenario.runJobs();
+
   expect(await listNotifications(owner, 'plan_grace')).toMatchObject([{ category: 'payments' }]);
 });
 

@@ -178,7 +178,14 @@ test.describe('with a budget cap', () => {
       status: 'paused',
       pauseReason: 'budget_cap',
     });
-    expect(await listNotifications(owner, 'budget_cap_reached')).toHaveLength(1);
+  });
+
+  test('the approval that reaches it notifies the brand', async ({ scenario }) => {
+    const referral = await scenario.createReferral({ ...FIXED_8_USD, budgetCap: '8' });
+
+    await createApprovedConversion(scenario, referral);
+
+    expect(await listNotifications(referral.owner, 'budget_cap_reached')).toHaveLength(1);
   });
 
   test('publishing is refused while it is reached', async ({ scenario }) => {

@@ -1,4 +1,4 @@
-import type { Referral } from '@dev/scenario';
+import type { Referral, Scenario } from '@dev/scenario';
 
 import type { Setup } from '@/api/types';
 
@@ -13,6 +13,15 @@ function getSetup(api = referral.owner.api) {
 
 function rotateSecret(body: { revokePrevious: boolean }) {
   return referral.owner.api.post('/campaigns/{id}/secret', { ...withId(referral.campaign), body });
+}
+
+function sendTestPostback(scenario: Scenario, orderRef = 'test') {
+  return scenario.sendPostback(referral.campaign, {
+    orderRef,
+    clickId: setup.testClickId,
+    saleAmount: '50',
+    test: true,
+  });
 }
 
 test.beforeEach(async ({ scenario }) => {
@@ -36,26 +45,25 @@ test('another brand’s setup is not found', async ({ scenario }) => {
   await expectRefusal(getSetup(api), 404, 'not_found');
 });
 
-test('a test postback reports the commission and creates nothing', async ({ scenario }) => {
-  const result = await scenario.sendPostback(referral.campaign, {
-    clickId: setup.testClickId,
-    saleAmount: '50',
+test('a test postback reports the commission', async ({ scenario }) => {
+  expect(await sendTestPostback(scenario)).toEqual({
     test: true,
+    duplicate: false,
+    commission: '6.00',
+    currency: 'USD',
   });
+});
 
-  expect(result).toEqual({ test: true, duplicate: false, commission: '6.00', currency: 'USD' });
+test('a test postback creates no conversion', async ({ scenario }) => {
+  await sendTestPostback(scenario);
+
   expect((await referral.promoter.api.get('/conversions')).items).toEqual([]);
 });
 
 test('the log lists each result, newest first', async ({ scenario }) => {
   await scenario.createConversion(referral, { orderRef: 'first' });
   await scenario.createConversion(referral, { orderRef: 'first' });
-  await scenario.sendPostback(referral.campaign, {
-    orderRef: 'second',
-    clickId: setup.testClickId,
-    saleAmount: '50',
-    test: true,
-  });
+  await sendTestPostback(scenario, 'second');
   await expectRefusal(
     scenario.createConversion(referral, { orderRef: 'third', currency: 'EUR' }),
     422,

@@ -3,6 +3,11 @@ use serde_json::{Value, json};
 use test_support::{CampaignBuilder, TestApp, TestReferral, TestResponse};
 use uuid::Uuid;
 
+async fn create_code_referral(app: &TestApp) -> TestReferral {
+    app.create_referral(CampaignBuilder::new().with_link_codes())
+        .await
+}
+
 fn build_sale(referral: &TestReferral) -> Value {
     json!({ "requestId": Uuid::new_v4(), "linkCode": referral.link.code, "saleAmount": "50" })
 }
@@ -18,9 +23,7 @@ async fn send_sale(referral: &TestReferral, path_suffix: &str, sale: Value) -> T
 #[tokio::test]
 async fn preview_shows_promoter_and_commission() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
 
     let response = send_sale(&referral, "/sales/preview", build_sale(&referral)).await;
 
@@ -30,9 +33,7 @@ async fn preview_shows_promoter_and_commission() {
 #[tokio::test]
 async fn preview_records_nothing() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
 
     send_sale(&referral, "/sales/preview", build_sale(&referral))
         .await
@@ -44,9 +45,7 @@ async fn preview_records_nothing() {
 #[tokio::test]
 async fn sale_is_credited_to_owner_of_code() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
 
     let response = send_sale(&referral, "/sales", build_sale(&referral)).await;
 
@@ -57,9 +56,7 @@ async fn sale_is_credited_to_owner_of_code() {
 #[tokio::test]
 async fn repeated_request_records_one_sale() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
     let sale = build_sale(&referral);
 
     let responses = join_all((0..2).map(|_| send_sale(&referral, "/sales", sale.clone()))).await;
@@ -70,9 +67,7 @@ async fn repeated_request_records_one_sale() {
 #[tokio::test]
 async fn unknown_code_is_field_error() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
 
     let mut sale = build_sale(&referral);
     sale["linkCode"] = json!("22222222");
@@ -95,9 +90,7 @@ async fn campaign_without_link_codes_refuses_sale() {
 #[tokio::test]
 async fn other_brand_cannot_record_or_preview_sale() {
     let app = TestApp::start().await;
-    let referral = app
-        .create_referral(CampaignBuilder::new().with_link_codes())
-        .await;
+    let referral = create_code_referral(&app).await;
 
     let other_owner = app.create_brand_owner().await;
 

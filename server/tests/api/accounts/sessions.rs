@@ -103,10 +103,7 @@ async fn sign_out_clears_the_push_token() {
 async fn sign_out_closes_the_stream_on_another_instance() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let mut stream = user
-        .with_instance(&app.start_second_instance().await)
-        .open_stream()
-        .await;
+    let mut stream = app.open_stream_on_second_instance(&user).await;
 
     user.delete("/auth/session").await.assert_status(204);
 

@@ -156,12 +156,8 @@ async fn jobs_on_two_instances_credit_each_conversion_once() {
 
     tokio::join!(app.process_conversions(), second_app.process_conversions());
 
-    referral
-        .link
-        .promoter
-        .get("/earnings")
-        .await
-        .assert_json(json!({ "balances": [{ "awaitingFunds": "60.00" }] }));
+    let expected = json!({ "awaitingFunds": "60.00" });
+    referral.link.promoter.assert_earnings(expected).await;
 }
 
 #[tokio::test]

@@ -1,10 +1,15 @@
-use serde_json::json;
+use serde_json::{Value, json};
 use test_support::{CampaignBuilder, TestApp, TestReferral, TestResponse, assert_json_includes};
 use vouchmint::conversions::service::void_conversion;
 
 async fn create_capped_referral(app: &TestApp, commission: &str, cap: &str) -> TestReferral {
     let builder = CampaignBuilder::new().with_fixed(commission);
     app.create_referral(builder.with_budget_cap(cap)).await
+}
+
+async fn list_warnings(referral: &TestReferral) -> Value {
+    let owner = &referral.campaign.owner;
+    owner.list_notifications("budget_cap_warning").await
 }
 
 async fn get_campaign(referral: &TestReferral) -> TestResponse {
@@ -86,14 +91,7 @@ async fn no_warning_below_eighty_percent() {
 
     referral.record_approved_sale().await;
 
-    assert_eq!(
-        referral
-            .campaign
-            .owner
-            .list_notifications("budget_cap_warning")
-            .await,
-        json!([])
-    );
+    assert_eq!(list_warnings(&referral).await, json!([]));
 }
 
 #[tokio::test]
@@ -106,11 +104,7 @@ async fn warning_is_sent_when_approved_and_pending_reach_eighty_percent() {
         .await;
 
     assert_json_includes(
-        &referral
-            .campaign
-            .owner
-            .list_notifications("budget_cap_warning")
-            .await,
+        &list_warnings(&referral).await,
         &json!([{ "amount": "10.00" }]),
     );
 }
@@ -125,14 +119,7 @@ async fn warning_is_not_repeated() {
     app.create_conversion(&referral.campaign, &referral.link)
         .await;
 
-    assert_json_includes(
-        &referral
-            .campaign
-            .owner
-            .list_notifications("budget_cap_warning")
-            .await,
-        &json!([{ "count": 1 }]),
-    );
+    assert_json_includes(&list_warnings(&referral).await, &json!([{ "count": 1 }]));
 }
 
 #[tokio::test]

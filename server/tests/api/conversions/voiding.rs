@@ -56,8 +56,8 @@ async fn funds_of_voided_conversion_cover_next_one() {
 
     run_void_command(&app, reserved_id).await.unwrap();
 
-    let response = referral.link.promoter.get("/earnings").await;
-    response.assert_json(json!({ "balances": [{ "available": "8.00", "awaitingFunds": "0.00" }] }));
+    let expected = json!({ "available": "8.00", "awaitingFunds": "0.00" });
+    referral.link.promoter.assert_earnings(expected).await;
 }
 
 #[tokio::test]

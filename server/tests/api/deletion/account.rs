@@ -32,10 +32,7 @@ async fn deletion_revokes_every_session() {
 async fn deletion_closes_a_stream_on_another_instance() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let mut stream = user
-        .with_instance(&app.start_second_instance().await)
-        .open_stream()
-        .await;
+    let mut stream = app.open_stream_on_second_instance(&user).await;
 
     delete_account(&app, &user).await;
 

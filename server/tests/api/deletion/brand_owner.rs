@@ -101,9 +101,19 @@ async fn funds_reserved_for_the_owner_go_to_other_promoters() {
 }
 
 #[tokio::test]
-async fn unspent_funds_and_a_late_transfer_stay_on_the_ledger() {
+async fn unspent_funds_stay_on_the_ledger() {
     let (app, referral) = start_with_funds("10.00").await;
     referral.record_sale().await;
+
+    delete_account(&app, &referral.campaign.owner).await;
+
+    let balances = list_unspent_balances(&app.state).await.unwrap();
+    assert_eq!(balances[0].unreserved, dec!(2));
+}
+
+#[tokio::test]
+async fn transfer_that_arrives_after_deletion_is_added_to_the_unspent_funds() {
+    let (app, referral) = start_with_funds("10.00").await;
     let funding_id = referral.campaign.owner.create_funding("50.00", "USD").await;
     delete_account(&app, &referral.campaign.owner).await;
 
@@ -111,8 +121,6 @@ async fn unspent_funds_and_a_late_transfer_stay_on_the_ledger() {
         .await
         .unwrap();
 
-    assert_eq!(
-        list_unspent_balances(&app.state).await.unwrap()[0].unreserved,
-        dec!(52)
-    );
+    let balances = list_unspent_balances(&app.state).await.unwrap();
+    assert_eq!(balances[0].unreserved, dec!(60));
 }

@@ -3,10 +3,8 @@ use test_support::{CampaignBuilder, TestApp, TestReferral, assert_json_includes}
 use vouchmint::ledger::CHUNK_SIZE;
 
 async fn assert_balance(referral: &TestReferral, available: &str, awaiting_funds: &str) {
-    let response = referral.link.promoter.get("/earnings").await;
-    response.assert_json(
-        json!({ "balances": [{ "available": available, "awaitingFunds": awaiting_funds }] }),
-    );
+    let expected = json!({ "available": available, "awaitingFunds": awaiting_funds });
+    referral.link.promoter.assert_earnings(expected).await;
 }
 
 #[tokio::test]

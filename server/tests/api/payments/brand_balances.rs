@@ -48,10 +48,8 @@ async fn each_currency_has_its_own_balance() {
     app.fund_brand(&owner, "10", "USD").await;
     app.fund_brand(&owner, "500", "JPY").await;
 
-    owner
-        .get("/me/brand-balances")
-        .await
-        .assert_json(json!({ "balances": [
+    let response = owner.get("/me/brand-balances").await;
+    response.assert_json(json!({ "balances": [
         { "currency": "JPY", "funded": "500", "owed": "0" },
         { "currency": "USD", "funded": "10.00", "owed": "0.00" },
     ] }));

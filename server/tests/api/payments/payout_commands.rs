@@ -127,7 +127,7 @@ async fn complete_marks_the_withdrawal_paid() {
 }
 
 #[tokio::test]
-async fn fail_stores_the_reason_and_returns_the_amount() {
+async fn fail_stores_the_reason() {
     let (app, promoter, id) = start_with_processing_withdrawal().await;
 
     run_binary(&app, &format!("payout fail {id} --reason Declined"))
@@ -137,6 +137,16 @@ async fn fail_stores_the_reason_and_returns_the_amount() {
     promoter
         .assert_withdrawal(json!({ "status": "failed", "failureReason": "Declined" }))
         .await;
+}
+
+#[tokio::test]
+async fn fail_returns_the_amount() {
+    let (app, promoter, id) = start_with_processing_withdrawal().await;
+
+    run_binary(&app, &format!("payout fail {id} --reason Declined"))
+        .await
+        .assert_success();
+
     promoter
         .assert_earnings(json!({ "available": "25.00" }))
         .await;

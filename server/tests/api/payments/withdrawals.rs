@@ -143,10 +143,8 @@ async fn week_reopens_when_all_of_its_withdrawals_failed() {
 
     promoter.create_withdrawal().await;
 
-    promoter
-        .get("/withdrawals")
-        .await
-        .assert_json(json!({ "items": [
+    let response = promoter.get("/withdrawals").await;
+    response.assert_json(json!({ "items": [
         { "amount": "25.00", "status": "requested" },
         { "amount": "25.00", "status": "failed" },
     ] }));

@@ -9,6 +9,7 @@ use axum::routing::put;
 use image::ImageFormat;
 use test_support::{
     SmtpListener, TestApp, TestDatabase, TestResponse, bind_listener, get_default_variable,
+    wait_until,
 };
 use tokio::io::{AsyncBufReadExt, AsyncReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
@@ -53,6 +54,11 @@ async fn upload_logo_to_s3(endpoint_address: SocketAddr, timeout_seconds: &str) 
 async fn create_current_token(app: &TestApp, email: &str) -> String {
     app.clock.run_from(chrono::Utc::now());
     app.sign_in(email).await.token
+}
+
+async fn assert_clean_exit(server: ServerProcess) {
+    let (status, log) = server.wait_for_exit().await;
+    assert!(status.success() && !log.contains("WARN"), "{status}: {log}");
 }
 
 #[tokio::test]
@@ -138,11 +144,23 @@ async fn debug_log_holds_no_token_code_or_secret() {
 }
 
 #[tokio::test]
-async fn sigterm_ends_streams_and_finishes_the_request_in_flight() {
+async fn sigterm_ends_open_streams() {
     let app = TestApp::start().await;
     let server = ServerProcess::start(&app.database.url, &[]).await;
     let token = create_current_token(&app, EMAIL).await;
     let mut stream = server.client.with_token(&token).open_stream().await;
+
+    server.send_sigterm().await;
+
+    stream.wait_for_end().await;
+    assert_clean_exit(server).await;
+}
+
+#[tokio::test]
+async fn sigterm_lets_the_request_in_flight_finish() {
+    let app = TestApp::start().await;
+    let server = ServerProcess::start(&app.database.url, &[]).await;
+    let token = create_current_token(&app, EMAIL).await;
     // "100 Continue" shows that the handler is waiting for the body.
     let mut connection = BufReader::new(TcpStream::connect(server.address).await.unwrap());
     let request_head = format!(
@@ -154,13 +172,12 @@ async fn sigterm_ends_streams_and_finishes_the_request_in_flight() {
     connection.read_line(&mut response).await.unwrap();
 
     server.send_sigterm().await;
-    stream.wait_for_end().await;
+    wait_until(async || TcpStream::connect(server.address).await.is_err()).await;
     connection.write_all(b"{}").await.unwrap();
 
     connection.read_to_string(&mut response).await.unwrap();
     assert!(response.contains("200 OK"), "{response}");
-    let (status, log) = server.wait_for_exit().await;
-    assert!(status.success() && !log.contains("WARN"), "{status}: {log}");
+    assert_clean_exit(server).await;
 }
 
 #[tokio::test]
@@ -169,10 +186,7 @@ async fn operator_command_reaches_open_streams() {
     let owner = app.create_brand_owner_without_plan().await;
     // The second instance starts listening after the set-up's events have been sent.
     vouchmint::events::flush_events(&app.state).await;
-    let mut stream = owner
-        .with_instance(&app.start_second_instance().await)
-        .open_stream()
-        .await;
+    let mut stream = app.open_stream_on_second_instance(&owner).await;
 
     let mut command = create_configured_command(&app.database.url);
     let output = command

@@ -8,10 +8,7 @@ use vouchmint::events::{Topic, flush_events};
 async fn change_on_one_instance_reaches_a_stream_on_another() {
     let app = TestApp::start().await;
     let user = app.create_user().await;
-    let mut stream = user
-        .with_instance(&app.start_second_instance().await)
-        .open_stream()
-        .await;
+    let mut stream = app.open_stream_on_second_instance(&user).await;
 
     user.patch("/me", json!({ "displayName": "Name" }))
         .await

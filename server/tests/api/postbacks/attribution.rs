@@ -1,39 +1,6 @@
 use chrono::{SubsecRound, TimeDelta};
 use serde_json::json;
-use test_support::{CampaignBuilder, TestApp, TestReferral, TestResponse};
-
-#[tokio::test]
-async fn wrong_secret_is_unauthorized() {
-    let app = TestApp::start().await;
-    let referral = app.create_referral(CampaignBuilder::new()).await;
-
-    let response = referral.send_postback(json!({ "secret": "wrong" })).await;
-
-    response.assert_error(401, "invalid_secret");
-}
-
-#[tokio::test]
-async fn missing_secret_is_unauthorized() {
-    let app = TestApp::start().await;
-    let referral = app.create_referral(CampaignBuilder::new()).await;
-
-    let response = referral.send_postback(json!({ "secret": null })).await;
-
-    response.assert_error(401, "invalid_secret");
-}
-
-#[tokio::test]
-async fn secret_can_be_bearer_token() {
-    let app = TestApp::start().await;
-    let referral = app.create_referral(CampaignBuilder::new()).await;
-    let client = referral.client.with_token(&referral.campaign.secret);
-
-    let response = TestReferral { client, ..referral }
-        .send_postback(json!({ "secret": null }))
-        .await;
-
-    response.assert_status(201);
-}
+use test_support::{CampaignBuilder, TestApp, TestResponse};
 
 #[tokio::test]
 async fn unknown_click_is_refused() {
@@ -103,35 +70,16 @@ async fn shortened_cookie_window_does_not_apply_to_earlier_click() {
 }
 
 #[tokio::test]
-async fn paused_campaign_refuses_postback() {
+async fn paused_or_archived_campaign_refuses_postback() {
     let app = TestApp::start().await;
     let referral = app.create_referral(CampaignBuilder::new()).await;
+    let campaign = &referral.campaign;
 
-    referral
-        .campaign
-        .change_status("pause")
-        .await
-        .assert_status(200);
+    for action in ["pause", "archive"] {
+        campaign.change_status(action).await.assert_status(200);
 
-    referral
-        .send_postback(json!({}))
-        .await
-        .assert_error(422, "campaign_not_active");
-}
+        let response = referral.send_postback(json!({})).await;
 
-#[tokio::test]
-async fn archived_campaign_refuses_postback() {
-    let app = TestApp::start().await;
-    let referral = app.create_referral(CampaignBuilder::new()).await;
-
-    referral
-        .campaign
-        .change_status("archive")
-        .await
-        .assert_status(200);
-
-    referral
-        .send_postback(json!({}))
-        .await
-        .assert_error(422, "campaign_not_active");
+        response.assert_error(422, "campaign_not_active");
+    }
 }

@@ -130,6 +130,6 @@ async fn worker_announces_conversion_on_promoter_stream() {
     referral.record_sale().await;
     stream.wait_for_topic("earnings").await;
 
-    let response = referral.link.promoter.get("/earnings").await;
-    response.assert_json(json!({ "balances": [{ "pending": "6.00" }] }));
+    let expected = json!({ "pending": "6.00" });
+    referral.link.promoter.assert_earnings(expected).await;
 }

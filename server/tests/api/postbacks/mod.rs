@@ -1,7 +1,9 @@
 mod attribution;
+mod authentication;
 mod commission;
 mod duplicates;
 mod link_codes;
+mod log;
 mod parameters;
 mod refunds;
 mod test_mode;

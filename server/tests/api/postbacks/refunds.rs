@@ -36,12 +36,8 @@ async fn partial_refund_lowers_pending_balance() {
         .await
         .assert_status(200);
 
-    referral
-        .link
-        .promoter
-        .get("/earnings")
-        .await
-        .assert_json(json!({ "balances": [{ "pending": "3.60" }] }));
+    let expected = json!({ "pending": "3.60" });
+    referral.link.promoter.assert_earnings(expected).await;
 }
 
 #[tokio::test]

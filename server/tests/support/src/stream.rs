@@ -2,8 +2,8 @@ use reqwest::{Method, Response};
 use serde_json::Value;
 use tokio::time::timeout;
 
-use crate::ApiClient;
 use crate::wait::WAIT_TIMEOUT;
+use crate::{ApiClient, TestApp};
 
 /// An open `/stream` response.
 pub struct EventStream {
@@ -26,6 +26,14 @@ impl ApiClient {
         };
         assert_eq!(stream.read_topic().await.as_deref(), Some("resync"));
         stream
+    }
+}
+
+impl TestApp {
+    /// Starts a second instance, and opens the client's stream on it.
+    pub async fn open_stream_on_second_instance(&self, client: &ApiClient) -> EventStream {
+        let second_instance = self.start_second_instance().await;
+        client.with_instance(&second_instance).open_stream().await
     }
 }
 
