@@ -188,6 +188,15 @@ async fn queued_sign_ins_do_not_block_reads() {
 }
 
 #[tokio::test]
+async fn code_request_stores_no_email_or_ip_address() {
+    let app = TestApp::start().await;
+
+    app.obtain_code(EMAIL).await;
+
+    app.assert_not_stored(&[EMAIL, "127.0.0.1"]).await;
+}
+
+#[tokio::test]
 async fn job_deletes_codes_and_attempts_after_a_day() {
     let app = TestApp::start().await;
     app.obtain_code(EMAIL).await;

@@ -67,6 +67,21 @@ async fn malformed_email_is_refused() {
 }
 
 #[tokio::test]
+async fn wrong_code_does_not_reveal_whether_the_account_exists() {
+    let app = TestApp::start().await;
+    let client = app.create_client();
+    app.sign_in(EMAIL).await;
+
+    let known_response = client.verify_code(EMAIL, "000000").await;
+    let unknown_response = client.verify_code("other@example.com", "000000").await;
+
+    assert_eq!(
+        known_response.assert_status(422).text(),
+        unknown_response.assert_status(422).text()
+    );
+}
+
+#[tokio::test]
 async fn code_of_another_address_is_refused() {
     let app = TestApp::start().await;
     let code = app.obtain_code("other@example.com").await;

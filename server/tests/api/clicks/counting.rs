@@ -59,6 +59,17 @@ async fn head_request_does_not_count() {
 }
 
 #[tokio::test]
+async fn click_stores_no_ip_address_or_user_agent() {
+    let app = TestApp::start().await;
+    let link = create_default_link(&app).await;
+    let visitor = app.create_client().with_header("user-agent", "curl/8.5.0");
+
+    visitor.get(&link.build_path("")).await.assert_status(302);
+
+    app.assert_not_stored(&["127.0.0.1", "curl/8.5.0"]).await;
+}
+
+#[tokio::test]
 async fn uncounted_click_can_convert() {
     let app = TestApp::start().await;
     let referral = app.create_referral(CampaignBuilder::new()).await;

@@ -1,9 +1,7 @@
 use image::ImageFormat;
 use rust_decimal::dec;
-use sea_orm::ConnectionTrait;
 use serde_json::json;
 use test_support::{CampaignBuilder, TestApp, assert_json_includes};
-use vouchmint::database::build_statement;
 use vouchmint::fundings::refunds::{NewRefund, refund_funds};
 use vouchmint::withdrawals::settlement::fail_payout;
 
@@ -12,32 +10,6 @@ use crate::logos::{encode_image, upload_logo};
 
 /// Has characters that are special in a regular expression.
 const NAME: &str = "Zoë (山田) Q+";
-
-/// Scans every table for `text`, ignoring letter case.
-async fn find_tables_containing(app: &TestApp, text: &str) -> Vec<String> {
-    let sql = "
-        SELECT tablename::text FROM pg_tables
-        WHERE CASE WHEN schemaname = 'public' THEN
-            strpos(lower(table_to_xml(tablename::regclass, false, true, '')::text), lower($1)) > 0
-        END
-        ORDER BY 1";
-    let rows = app
-        .state
-        .db
-        .query_all_raw(build_statement(sql, [text.into()]))
-        .await
-        .unwrap();
-    rows.iter()
-        .map(|row| row.try_get_by_index(0).unwrap())
-        .collect()
-}
-
-async fn assert_erased(app: &TestApp, texts: &[&str]) {
-    for text in texts {
-        let tables = find_tables_containing(app, text).await;
-        assert!(tables.is_empty(), "{text} is still in {tables:?}");
-    }
-}
 
 #[tokio::test]
 async fn no_table_holds_a_promoters_name_or_addresses() {
@@ -75,13 +47,14 @@ async fn no_table_holds_a_promoters_name_or_addresses() {
         .unwrap();
     promoter.set_payout_email().await;
     assert_eq!(
-        find_tables_containing(&app, payout_email).await,
+        app.find_tables_containing(payout_email).await,
         ["conversions", "postback_log_entries", "withdrawals"]
     );
 
     delete_account(&app, &promoter).await;
 
-    assert_erased(&app, &[NAME, &promoter.email, payout_email]).await;
+    app.assert_not_stored(&[NAME, &promoter.email, payout_email])
+        .await;
 }
 
 #[tokio::test]
@@ -116,7 +89,7 @@ async fn no_table_holds_a_brand_owners_name_or_address() {
     };
     refund_funds(&app.state, refund).await.unwrap();
     assert_eq!(
-        find_tables_containing(&app, NAME).await,
+        app.find_tables_containing(NAME).await,
         [
             "brands",
             "campaigns",
@@ -128,7 +101,7 @@ async fn no_table_holds_a_brand_owners_name_or_address() {
 
     delete_account(&app, &owner).await;
 
-    assert_erased(&app, &[NAME, "山田", &owner.email]).await;
+    app.assert_not_stored(&[NAME, "山田", &owner.email]).await;
 }
 
 #[tokio::test]
@@ -187,7 +160,7 @@ async fn records_of_other_users_are_untouched() {
     delete_account(&app, &referral.link.promoter).await;
 
     assert_eq!(
-        find_tables_containing(&app, &other_promoter.email).await,
+        app.find_tables_containing(&other_promoter.email).await,
         ["conversions", "users", "withdrawals"]
     );
 }

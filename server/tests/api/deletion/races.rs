@@ -1,7 +1,15 @@
 use sea_orm::{EntityTrait, TransactionTrait};
-use test_support::{CampaignBuilder, TestApp, TestResponse, TestUser};
+use serde_json::json;
+use test_support::{
+    CampaignBuilder, TestApp, TestReferral, TestResponse, TestUser, assert_json_includes,
+};
+use vouchmint::conversions::attribution::{Referral, find_attribution};
+use vouchmint::conversions::recording::{Sale, record_conversion};
+use vouchmint::entities::conversion::ConversionSource;
 use vouchmint::entities::link;
 use vouchmint::users::service::lock_user;
+
+use super::{delete_account, start_with_funds};
 
 /// Makes both requests wait for the user's row lock, with `first` ahead, and then releases it.
 async fn race_requests(
@@ -23,6 +31,26 @@ async fn race_requests(
     let (first_response, second_response, ()) = tokio::join!(first, delayed_second, release_lock);
     app.assert_audit_passes().await;
     (first_response, second_response)
+}
+
+/// Deletes `user` between a postback's read of its click and the insert of its conversion.
+async fn delete_during_postback(app: &TestApp, referral: &TestReferral, user: &TestUser) {
+    let sale = Sale {
+        order_ref: "A-1",
+        referral: Referral::ClickId(&referral.click_id),
+        amount: None,
+        source: ConversionSource::Postback,
+    };
+    let attribution = find_attribution(&app.state, referral.campaign.id, Some(sale.referral))
+        .await
+        .unwrap()
+        .unwrap();
+    delete_account(app, user).await;
+    record_conversion(&app.state, &attribution, &sale)
+        .await
+        .unwrap();
+    app.process_conversions().await;
+    app.assert_audit_passes().await;
 }
 
 #[tokio::test]
@@ -92,4 +120,24 @@ async fn join_just_behind_deletion_creates_no_link() {
 
     join.assert_error(401, "unauthorized");
     assert_eq!(link::Entity::find().all(&app.state.db).await.unwrap(), []);
+}
+
+#[tokio::test]
+async fn postback_that_commits_after_deletion_of_the_promoter_is_voided() {
+    let (app, referral) = start_with_funds("8.00").await;
+
+    delete_during_postback(&app, &referral, &referral.link.promoter).await;
+
+    let expected = json!([{ "voidReason": "promoter_deleted" }]);
+    assert_json_includes(&referral.list_conversions().await, &expected);
+}
+
+#[tokio::test]
+async fn postback_that_commits_after_deletion_of_the_brand_owner_is_voided() {
+    let (app, referral) = start_with_funds("8.00").await;
+
+    delete_during_postback(&app, &referral, &referral.campaign.owner).await;
+
+    let response = referral.link.promoter.get("/conversions").await;
+    response.assert_json(json!({ "items": [{ "voidReason": "brand_deleted" }] }));
 }

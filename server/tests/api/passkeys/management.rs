@@ -49,6 +49,15 @@ async fn removed_passkey_cannot_sign_in() {
 }
 
 #[tokio::test]
+async fn passkey_of_a_deleted_account_cannot_sign_in() {
+    let fixture = Fixture::create().await;
+
+    fixture.user.delete("/me").await.assert_status(200);
+
+    fixture.sign_in().await.assert_error(422, "passkey_unknown");
+}
+
+#[tokio::test]
 async fn other_user_cannot_remove_a_passkey() {
     let fixture = Fixture::create().await;
     let other_user = fixture.app.create_user().await;

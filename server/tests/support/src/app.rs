@@ -3,11 +3,13 @@ use std::sync::Arc;
 
 use axum::Router;
 use clap::Parser;
+use sea_orm::ConnectionTrait;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use url::Url;
 use vouchmint::cli::OperatorCommand;
 use vouchmint::config::Config;
+use vouchmint::database::build_statement;
 use vouchmint::jobs;
 use vouchmint::server::serve_http;
 use vouchmint::state::{AppState, Dependencies};
@@ -115,6 +117,32 @@ impl TestApp {
         let mut output = Vec::new();
         command.run_command(&self.state, &mut output).await?;
         Ok(String::from_utf8(output)?)
+    }
+
+    pub async fn assert_not_stored(&self, texts: &[&str]) {
+        for text in texts {
+            let tables = self.find_tables_containing(text).await;
+            assert!(tables.is_empty(), "{text} is in {tables:?}");
+        }
+    }
+
+    /// Scans every table for `text`, ignoring letter case.
+    pub async fn find_tables_containing(&self, text: &str) -> Vec<String> {
+        let sql = "
+            SELECT tablename::text FROM pg_tables
+            WHERE CASE WHEN schemaname = 'public' THEN
+                strpos(lower(table_to_xml(tablename::regclass, false, true, '')::text), lower($1)) > 0
+            END
+            ORDER BY 1";
+        let rows = self
+            .state
+            .db
+            .query_all_raw(build_statement(sql, [text.into()]))
+            .await
+            .unwrap();
+        rows.iter()
+            .map(|row| row.try_get_by_index(0).unwrap())
+            .collect()
     }
 }
 
