@@ -18,15 +18,16 @@ const host = isBrowser ? location.hostname : Constants.expoConfig?.hostUri?.spli
 const port = process.env.EXPO_PUBLIC_API_PORT ?? DEFAULT_API_PORT;
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${port}`;
 
+const billing = new FakeBilling();
 const push = new FakePush();
 const developmentServices: Services = {
   ...createDeviceServices(apiUrl),
   ...(isBrowser ? browserServices : {}),
-  billing: new FakeBilling(),
+  billing,
   push,
 };
 
-// For the debugger's console: `emitPushMessage({ wasTapped: true })`.
-Object.assign(globalThis, { emitPushMessage: push.emitMessage });
+// For the debugger's console: `fakeBilling.plans = []`, `fakePush.emitMessage({ wasTapped: true })`.
+Object.assign(globalThis, { fakeBilling: billing, fakePush: push });
 
 registerRootComponent(() => <App services={developmentServices} />);

@@ -6,10 +6,12 @@ const SANDBOX_PLANS: Plan[] = [
 
 /** A store whose purchases succeed at once, with receipts that the development servers accept. */
 export class FakeBilling implements Billing {
+  /** Without any, the paywall is that of a release, where the operator activates plans. */
+  plans: Plan[] = SANDBOX_PLANS;
   /** The receipt of the last purchase, which `restore` returns. */
   receipt: string | null = null;
 
-  getPlans = async (): Promise<Plan[]> => SANDBOX_PLANS;
+  getPlans = async (): Promise<Plan[]> => this.plans;
 
   purchase = async (planId: string): Promise<BillingResult> => {
     const transactionId = Math.random().toString(36).slice(2);

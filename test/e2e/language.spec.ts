@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 
-import { listScreens } from '../screens/catalogue';
+import { hasState, listScreens } from '../screens/catalogue';
 import { seedLongContent } from '../screens/longContent';
 import { openScreen, waitUntilLoaded } from '../screens/navigation';
 import { ACCOUNT_NAMES, completeSampleData } from '../screens/sampleData';
@@ -83,6 +83,7 @@ test('acceptance 11: choosing Japanese switches every screen without a restart',
     if (accountName !== 'promoter' && accountName !== 'signedOut')
       await signIn(page, scenario, accounts[accountName].user.email);
     for (const screen of listScreens(ids)[accountName]) {
+      if (!hasState(screen, 'filled')) continue;
       await openScreen(page, 'ja', screen);
       await waitUntilLoaded(page);
       expect.soft(await findEnglishTexts(page), screen.name).toEqual([]);

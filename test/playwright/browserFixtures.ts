@@ -46,7 +46,12 @@ export const test = serverTest.extend<BrowserFixtures>({
       const hostRules = `MAP ${PREVIEW_API_HOST} ${host}:${port}, MAP localhost ${host}, MAP * ~NOTFOUND`;
       await provide({
         executablePath: findChromium(),
-        args: [...OFFLINE_FLAGS, '--disable-gpu', `--host-resolver-rules=${hostRules}`],
+        args: [
+          ...OFFLINE_FLAGS,
+          '--disable-gpu',
+          '--use-fake-device-for-media-stream',
+          `--host-resolver-rules=${hostRules}`,
+        ],
       });
     },
     { scope: 'worker' },

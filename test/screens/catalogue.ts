@@ -1,16 +1,6 @@
+import type { ScreenState } from './launches';
 import type { AccountName, SampleIds } from './sampleData';
 import { enterText, pressButton, selectOption, type Step } from './steps';
-
-/** `offline` has saved data, and `uncached` is offline without any. */
-export type ScreenState =
-  | 'filled'
-  | 'empty'
-  | 'loading'
-  | 'error'
-  | 'offline'
-  | 'uncached'
-  | 'update-available'
-  | 'update-required';
 
 export interface Screen {
   name: string;
@@ -24,8 +14,13 @@ export interface Screen {
 }
 
 const FORM: ScreenState[] = ['filled', 'offline'];
+const REQUEST: ScreenState[] = ['submitting', 'failed'];
 const DETAIL: ScreenState[] = [...FORM, 'loading', 'error', 'uncached'];
 const LIST: ScreenState[] = [...DETAIL, 'empty'];
+
+export function hasState({ states = ['filled'] }: Screen, state: ScreenState) {
+  return states.includes(state);
+}
 
 /** Lists every screen and sheet under the account that opens it. */
 // prettier-ignore
@@ -35,6 +30,7 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
   const newDashboard = `/campaigns/${ids.newCampaign}/dashboard`;
   const sale = `/campaigns/${ids.codeCampaign}/sale`;
   const openActions = pressButton('dashboard.actions.title');
+  const pressPause = pressButton('campaigns.pause.action');
   const enterPayoutEmail = enterText('payoutAccount.email', 'payouts@example.com');
   const reviewSale = [
     enterText('recordSale.linkCode.label', ids.linkCode ?? ''),
@@ -44,13 +40,14 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
 
   return {
     signedOut: [
-      { name: 'welcome', path: '/welcome', states: [...FORM, 'update-required'] },
+      { name: 'welcome', path: '/welcome', states: [...FORM, 'unreachable', 'update-required'] },
+      { name: 'welcome-request', path: '/welcome', steps: [enterText('welcome.email', 'name@example.com'), pressButton('common.requestCode')], states: REQUEST },
       { name: 'welcome-invalid', path: '/welcome', steps: [pressButton('common.requestCode')] },
       { name: 'sign-in-code', path: '/sign-in/name@example.com', states: FORM },
       { name: 'sign-in-code-invalid', path: '/sign-in/name@example.com', steps: [enterText('welcome.code.label', '123'), pressButton('welcome.code.submit')] },
     ],
     promoter: [
-      { name: 'discover', path: '/discover', states: [...LIST, 'update-available'], scrollCount: 1 },
+      { name: 'discover', path: '/discover', states: [...LIST, 'update-available', 'unreachable', 'crash'], scrollCount: 1 },
       { name: 'discover-sort-sheet', path: '/discover', steps: [pressButton('discover.sort.title')] },
       { name: 'discover-no-results', path: '/discover', steps: [enterText('discover.search', '0000')] },
       { name: 'brand', path: `/brands/${ids.brand}`, states: DETAIL },
@@ -65,6 +62,7 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'link-stats', path: `/links/${ids.link}`, states: DETAIL, scrollCount: 1 },
       { name: 'earnings', path: '/earnings', states: LIST, scrollCount: 1 },
       { name: 'earnings-withdraw-sheet', path: '/earnings', steps: [pressButton('earnings.withdrawAmount')] },
+      { name: 'earnings-withdraw-request', path: '/earnings', steps: [pressButton('earnings.withdrawAmount'), pressButton('earnings.withdraw')], states: REQUEST },
       { name: 'earnings-statements-sheet', path: '/earnings', steps: [pressButton('statements.title')] },
       { name: 'conversions', path: '/conversions', states: LIST },
       { name: 'conversions-rejected', path: '/conversions?status=rejected' },
@@ -104,7 +102,8 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'dashboard-metric-sheet', path: dashboard, steps: [pressButton('components.chart.metric')] },
       { name: 'dashboard-period-sheet', path: dashboard, steps: [pressButton('linkStats.period')] },
       { name: 'dashboard-actions-sheet', path: dashboard, steps: [openActions] },
-      { name: 'dashboard-pause-sheet', path: dashboard, steps: [openActions, pressButton('campaigns.pause.action')] },
+      { name: 'dashboard-pause-sheet', path: dashboard, steps: [openActions, pressPause] },
+      { name: 'dashboard-pause-request', path: dashboard, steps: [openActions, pressPause, pressPause], states: REQUEST },
       { name: 'dashboard-archive-sheet', path: dashboard, steps: [openActions, pressButton('campaigns.archive.action')] },
       { name: 'dashboard-conversions', path: `${dashboard}?section=conversions`, scrollCount: 1 },
       { name: 'dashboard-status-sheet', path: `${dashboard}?section=conversions`, steps: [pressButton('conversions.filter')] },
@@ -130,7 +129,7 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'edit-brand', path: '/profile/brand', states: DETAIL },
       { name: 'delete-account-brand', path: '/settings/delete', scrollCount: 1 },
       { name: 'delete-account-sheet', path: '/settings/delete', steps: [pressButton('settings.deleteAccount.action')] },
-      { name: 'record-sale', path: sale, states: DETAIL },
+      { name: 'record-sale', path: sale, states: [...DETAIL, 'camera', 'camera-scanned', 'camera-failed'] },
       { name: 'record-sale-unavailable', path: `/campaigns/${ids.campaign}/sale` },
       { name: 'record-sale-confirm-sheet', path: sale, steps: reviewSale },
       // These two leave a toast on screen.
@@ -141,7 +140,16 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'campaigns-both-roles', path: '/campaigns', scrollCount: 1 },
       { name: 'earnings-both-roles', path: '/earnings' },
       { name: 'link-stats-new', path: `/links/${ids.newLink}`, scrollCount: 1 },
-      { name: 'paywall', path: '/plans', states: DETAIL, scrollCount: 1 },
+      { name: 'paywall', path: '/plans', states: [...DETAIL, 'no-store'], scrollCount: 1 },
+    ],
+    grace: [
+      { name: 'campaigns-plan-grace', path: '/campaigns' },
+      { name: 'profile-plan-grace', path: '/profile', scrollCount: 1 },
+    ],
+    expired: [
+      { name: 'campaigns-plan-expired', path: '/campaigns', scrollCount: 1 },
+      { name: 'dashboard-plan-expired', path: `/campaigns/${ids.expiredCampaign}/dashboard` },
+      { name: 'notifications-plan-expired', path: '/notifications' },
     ],
     new: [
       { name: 'role-choice', path: '/onboarding', scrollCount: 1 },

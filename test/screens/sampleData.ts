@@ -3,7 +3,15 @@ import type { Account, Scenario } from '@dev/scenario';
 
 import { SoftwareAuthenticator } from '../contract/SoftwareAuthenticator';
 
-export const ACCOUNT_NAMES = ['promoter', 'brand', 'unsubscribed', 'signedOut', 'new'] as const;
+export const ACCOUNT_NAMES = [
+  'promoter',
+  'brand',
+  'unsubscribed',
+  'grace',
+  'expired',
+  'signedOut',
+  'new',
+] as const;
 
 export type AccountName = (typeof ACCOUNT_NAMES)[number];
 export type SampleIds = Awaited<ReturnType<typeof completeSampleData>>['ids'];
@@ -44,12 +52,23 @@ export async function completeSampleData(scenario: Scenario, publicUrl: string) 
     commissionValue: draft.commissionValue,
     acceptsLinkCodes: true,
   });
-  const unsubscribed = await scenario.createBrandOwner({
+  const ownerDetails = {
     displayName: brand.user.displayName ?? undefined,
     brand: { name: campaign.brand.name },
+  };
+  const unsubscribed = await scenario.createBrandOwner({
+    ...ownerDetails,
     roles: ['promoter', 'brand'],
     hasPlan: false,
   });
+  // A plan lasts 30 days, and its grace period 7 more.
+  await scenario.advanceClock(-40);
+  const expired = await scenario.createBrandOwner(ownerDetails);
+  const expiredCampaign = await scenario.publishCampaign(expired, { title: draft.title });
+  await scenario.advanceClock(8);
+  const grace = await scenario.createBrandOwner(ownerDetails);
+  await scenario.setClock(null);
+  await scenario.runJobs();
   await brand.api.post('/campaigns/{id}/secret', {
     path: { id: campaign.id },
     body: { revokePrevious: false },
@@ -57,7 +76,7 @@ export async function completeSampleData(scenario: Scenario, publicUrl: string) 
   await new SoftwareAuthenticator(publicUrl).registerPasskey(promoter.api);
 
   return {
-    accounts: { promoter, brand, unsubscribed, new: await scenario.createUser() },
+    accounts: { promoter, brand, unsubscribed, grace, expired, new: await scenario.createUser() },
     ids: {
       brand: campaign.brandId,
       newBrand: unsubscribed.brand.id,
@@ -65,6 +84,7 @@ export async function completeSampleData(scenario: Scenario, publicUrl: string) 
       codeCampaign: codeCampaign.id,
       draftCampaign: draft.id,
       newCampaign: newCampaign.id,
+      expiredCampaign: expiredCampaign.id,
       pausedCampaign: findItem(campaigns, (item) => item.status === 'paused').id,
       archivedCampaign: findItem(campaigns, (item) => item.status === 'archived').id,
       link: (await scenario.joinCampaign(promoter, campaign)).id,

@@ -8,8 +8,8 @@ import { expect, type Page, type ViewportSize } from '@playwright/test';
 import type { Language } from '@/i18n/languages';
 
 import { test } from '../playwright/browserFixtures';
-import { listScreens, type Screen, type ScreenState } from './catalogue';
-import { LAUNCHES, restartApp, type Launch } from './launches';
+import { hasState, listScreens, type Screen } from './catalogue';
+import { LAUNCHES, restartApp, type Launch, type ScreenState } from './launches';
 import { seedLongContent } from './longContent';
 import { openScreen, waitUntilIdle, waitUntilLoaded } from './navigation';
 import { ACCOUNT_NAMES, completeSampleData, createEmptyData, type SampleData } from './sampleData';
@@ -53,8 +53,8 @@ const VARIANTS: Variant[] = [
   },
 ];
 
-function isSelected({ name, states = ['filled'] }: Screen, state: ScreenState | undefined) {
-  return state !== undefined && states.includes(state) && SCREEN_FILTER.test(`${name}.${state}`);
+function isSelected(screen: Screen, state: ScreenState | undefined) {
+  return state && hasState(screen, state) && SCREEN_FILTER.test(`${screen.name}.${state}`);
 }
 
 async function saveScreenshots(page: Page, { language, colorSchemes }: Variant, name: string) {
@@ -66,10 +66,10 @@ async function saveScreenshots(page: Page, { language, colorSchemes }: Variant, 
 }
 
 async function captureScreen(page: Page, variant: Variant, launch: Launch, screen: Screen) {
-  const { state, offlineState } = launch;
+  const { state, offlineState, isPending } = launch;
   const { width, height } = variant.viewport;
   await openScreen(page, variant.language, screen);
-  if (state !== 'loading') await waitUntilLoaded(page);
+  if (!isPending) await waitUntilLoaded(page);
   await saveScreenshots(page, variant, `${screen.name}.${state}`);
 
   if (isSelected(screen, offlineState)) {
