@@ -13,7 +13,7 @@ const COLUMN_FONT_SIZES = [18, 16, 14];
 const LABEL_FONT_SIZE = 13;
 /** A wider label wraps. */
 const MAX_LABEL_WIDTH = 104;
-export const MISSING_VALUE = '–';
+const MISSING_VALUE = '–';
 
 export interface Metric {
   label: string;

@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/themes';
 
-import { EmptyState } from './EmptyState';
-import { ErrorState } from './ErrorState';
+import { ErrorState, NOTICE_COMPONENTS, type NoticeLayout } from './ErrorState';
 import { ListSkeleton } from './ListSkeleton';
 
 interface QueryContentProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };
   skeleton?: ReactNode;
+  layout?: NoticeLayout;
   /** Replaces `query.refetch` as the action of Retry. */
   onRetry?: () => unknown;
   children: (data: Data) => ReactNode;
@@ -21,6 +21,7 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeleton = <ListSkeleton layout="grouped" />,
+  layout = 'screen',
   onRetry = query.refetch,
   children,
 }: QueryContentProps<Data>): ReactNode {
@@ -30,8 +31,9 @@ export function QueryContent<Data>({
   if (query.data !== undefined) return children(query.data);
 
   if (!isOnline) {
+    const Notice = NOTICE_COMPONENTS[layout];
     return (
-      <EmptyState
+      <Notice
         icon="cloud-off-outline"
         tone="warning"
         title={t('components.notSaved.title')}
@@ -40,7 +42,7 @@ export function QueryContent<Data>({
     );
   }
 
-  if (query.error) return <ErrorState error={query.error} onRetry={onRetry} />;
+  if (query.error) return <ErrorState error={query.error} layout={layout} onRetry={onRetry} />;
 
   return (
     <View accessible aria-busy aria-label={t('components.loading')} style={styles.skeleton}>

@@ -11,6 +11,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { RootScreenProps } from '@/navigation/types';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { BrandHeader, BrandHeaderSkeleton } from './BrandHeader';
 
@@ -19,12 +20,13 @@ export function BrandScreen({ navigation, route }: RootScreenProps<'Brand'>): Re
   const { brandId } = route.params;
   const brandQuery = useBrandQuery(brandId);
   const campaignsQuery = useDiscoverQuery({ brandId });
+  const isUnavailable = useIsUnavailable(brandQuery);
 
   if (!brandQuery.data) {
     return (
       <ScrollScreen
         title={t('brand.title')}
-        header={brandQuery.isLoading && <BrandHeaderSkeleton />}
+        header={isUnavailable ? null : <BrandHeaderSkeleton />}
       >
         <QueryContent query={brandQuery} skeleton={<ListSkeleton />}>
           {() => null}

@@ -89,3 +89,25 @@ test('Retry loads a dashboard that failed', async () => {
 
   expect(await screen.findByText('To review')).toBeOnTheScreen();
 });
+
+describe('offline, with a period that is not saved', () => {
+  beforeEach(async () => {
+    const { setOnline } = await renderApp(await createOwnedReferral('dashboard'));
+    await screen.findByText('Nothing to review');
+    await setOnline(false);
+    await pressButton('Period');
+    await selectOption('7 days');
+    await screen.findByText('Not saved on this phone yet');
+  });
+
+  test('the totals stay on screen', () => {
+    expect(screen.getByText('Commission owed')).toBeOnTheScreen();
+  });
+
+  test('the saved period can be selected again', async () => {
+    await pressButton('Period');
+    await selectOption('30 days');
+
+    expect(await screen.findByLabelText(/Clicks by day/)).toBeOnTheScreen();
+  });
+});

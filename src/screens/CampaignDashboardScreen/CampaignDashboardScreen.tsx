@@ -11,6 +11,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { DEFAULT_DAY_COUNT } from '@/hooks/usePeriodOptions';
 import type { RootScreenProps } from '@/navigation/types';
 import { canRecordSale } from '@/utils/campaign';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { RejectSheet } from './conversions/RejectSheet';
 import { ReviewableConversionRow } from './conversions/ReviewableConversionRow';
@@ -35,11 +36,10 @@ function CampaignDashboard({
 }: RootScreenProps<'CampaignDashboard'>): ReactElement {
   const { t } = useTranslation();
   const { campaignId, section = 'overview' } = route.params;
-  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const [conversionToReject, setConversionToReject] = useState<Conversion | null>(null);
 
   const campaignQuery = useCampaignQuery(campaignId);
-  const statsQuery = useCampaignStatsQuery(campaignId, dayCount);
+  const statsQuery = useCampaignStatsQuery(campaignId, DEFAULT_DAY_COUNT);
   const campaign = campaignQuery.data;
   const stats = statsQuery.data;
   const summaryQuery = {
@@ -47,6 +47,7 @@ function CampaignDashboard({
     error: statsQuery.error ?? campaignQuery.error,
     refetch: (): Promise<unknown> => Promise.all([campaignQuery.refetch(), statsQuery.refetch()]),
   };
+  const isUnavailable = useIsUnavailable(summaryQuery);
 
   const renderConversion = useCallback(
     (conversion: Conversion) => (
@@ -55,12 +56,7 @@ function CampaignDashboard({
     [],
   );
   const context = { campaignId, section, campaign };
-  const overview = useOverviewSection(context, {
-    stats,
-    dayCount,
-    onDayCountChange: setDayCount,
-    renderConversion,
-  });
+  const overview = useOverviewSection(context, stats, renderConversion);
   const conversions = useConversionsSection(context, renderConversion);
   const promoters = usePromotersSection(context);
   const setup = useSetupSection(context);
@@ -73,7 +69,7 @@ function CampaignDashboard({
           {...list}
           title={campaign?.title ?? t('dashboard.title')}
           actions={campaign && <DashboardActions campaign={campaign} />}
-          header={<DashboardTotals stats={stats} isLoading={statsQuery.isLoading} />}
+          header={isUnavailable ? null : <DashboardTotals stats={stats} />}
           listHeader={
             <QueryContent
               query={summaryQuery}
@@ -95,7 +91,7 @@ function CampaignDashboard({
           }
           isListHidden={!summaryQuery.data}
           layout="grouped"
-          onRefresh={summaryQuery.refetch}
+          onRefresh={() => Promise.all([summaryQuery.refetch(), list.onRefresh?.()])}
           footer={
             campaign && canRecordSale(campaign) ? (
               <Button

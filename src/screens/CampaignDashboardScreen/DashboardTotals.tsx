@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CampaignStats } from '@/api/types';
 import { HeaderFigure } from '@/components/HeaderFigure';
-import { MISSING_VALUE } from '@/components/MetricsCard';
 import { MoneyText } from '@/components/MoneyText';
 import { Text } from '@/components/Text';
 import { TrafficMetrics } from '@/components/TrafficMetrics';
@@ -15,23 +14,18 @@ import { estimateFigureWidth } from '@/utils/textWidth';
 
 const MIN_PAID_COLUMN_WIDTH = 80;
 
-interface DashboardTotalsProps {
-  stats: CampaignStats | undefined;
-  isLoading: boolean;
-}
-
-export function DashboardTotals({ stats, isLoading }: DashboardTotalsProps): ReactElement {
+export function DashboardTotals({ stats }: { stats: CampaignStats | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const owed = stats ? formatMoney(stats.totals.commissionOwed, stats.currency) : MISSING_VALUE;
-  const owedWidth = estimateFigureWidth(owed) * useTheme().typography.figure.fontSize;
+  const owed = stats && formatMoney(stats.totals.commissionOwed, stats.currency);
+  const owedWidth = estimateFigureWidth(owed ?? '') * useTheme().typography.figure.fontSize;
   const isPaidBelow = useContentWidth() - owedWidth < MIN_PAID_COLUMN_WIDTH;
 
   return (
     <>
       <HeaderFigure
         label={t('campaigns.commissionOwed')}
-        value={isLoading ? undefined : owed}
+        value={owed}
         trailing={
           stats && (
             <View accessible style={isPaidBelow ? styles.paidLine : styles.paidColumn}>

@@ -12,5 +12,5 @@ export interface SectionContext {
 /** What a section contributes to the dashboard's list. */
 export type SectionList<Item> = Pick<
   ListScreenProps<Item>,
-  'query' | 'listHeader' | 'renderItem' | 'keyExtractor' | 'emptyState'
+  'query' | 'listHeader' | 'renderItem' | 'keyExtractor' | 'emptyState' | 'onRefresh'
 >;

@@ -11,6 +11,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import type { RootScreenProps } from '@/navigation/types';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { CampaignSummary, CampaignSummarySkeleton } from './CampaignSummary';
 import { EarningRules } from './EarningRules';
@@ -23,12 +24,13 @@ export function CampaignDetailScreen({
 }: RootScreenProps<'CampaignDetail'>): ReactElement {
   const { t } = useTranslation();
   const campaignQuery = useCampaignQuery(route.params.campaignId);
-  const { data, isLoading } = campaignQuery;
+  const { data } = campaignQuery;
+  const skeleton = useIsUnavailable(campaignQuery) ? null : <CampaignSummarySkeleton />;
 
   return (
     <ScrollScreen
       title={t('campaignDetail.title')}
-      header={data ? <CampaignSummary campaign={data} /> : isLoading && <CampaignSummarySkeleton />}
+      header={data ? <CampaignSummary campaign={data} /> : skeleton}
       footer={data && <JoinButton key={data.id} campaign={data} />}
       onRefresh={campaignQuery.refetch}
     >

@@ -17,6 +17,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useOpenNewCampaign } from '@/hooks/useOpenNewCampaign';
 import { getTabNames } from '@/navigation/tabs';
 import type { TabScreenProps } from '@/navigation/types';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { CommissionMetrics } from './CommissionMetrics';
 import { OwnCampaignCard } from './OwnCampaignCard';
@@ -30,6 +31,7 @@ export function CampaignsScreen({ navigation }: TabScreenProps<'Campaigns'>): Re
   const brandQuery = useOwnBrandQuery();
   const checklistQuery = useBrandChecklistQuery();
   const balancesQuery = useBrandBalancesQuery();
+  const areBalancesUnavailable = useIsUnavailable(balancesQuery);
   const openNewCampaign = useOpenNewCampaign();
   const tabCount = getTabNames(useCurrentUser().roles).length;
   const isCreateButtonInTabBar = useHasRoomForTabBarAction(tabCount);
@@ -65,7 +67,9 @@ export function CampaignsScreen({ navigation }: TabScreenProps<'Campaigns'>): Re
       }
       header={
         <>
-          <CommissionMetrics balances={balancesQuery.data?.balances} />
+          {areBalancesUnavailable ? null : (
+            <CommissionMetrics balances={balancesQuery.data?.balances} />
+          )}
           <RecordSaleButton campaigns={campaigns} />
         </>
       }

@@ -8,11 +8,11 @@ import type { StatementKind } from '@/api/types';
 import { ChipGroup } from '@/components/ChipGroup';
 import { HeaderFigure } from '@/components/HeaderFigure';
 import { ListScreen, type ListScreenProps } from '@/components/ListScreen';
-import { MetricsCard, MISSING_VALUE } from '@/components/MetricsCard';
+import { type Metric, MetricsCard } from '@/components/MetricsCard';
 import { NotificationsButton } from '@/components/NotificationsButton';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useFormatters } from '@/i18n';
 import { spacing } from '@/themes';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { HistoryHeader } from './HistoryHeader';
 import type { CurrencySelection } from './useCurrencySelection';
@@ -56,7 +56,7 @@ export function BalanceLayout<Item>({
 }: BalanceLayoutProps<Item>): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
-  const isOnline = useIsOnline();
+  const areBalancesUnavailable = useIsUnavailable(balancesQuery);
   const hasBalances = balancesQuery.data !== undefined;
 
   // The two queries share one loading state, one error state and one Retry.
@@ -67,13 +67,32 @@ export function BalanceLayout<Item>({
     refetch: (): Promise<unknown> => Promise.all([balancesQuery.refetch(), historyQuery.refetch()]),
   };
 
-  function formatPart({ label, amount = '0' }: BalancePart): {
-    label: string;
-    value: string | undefined;
-  } {
-    if (hasBalances) return { label, value: formatMoney(amount, currency) };
-    return { label, value: isOnline && balancesQuery.isPending ? undefined : MISSING_VALUE };
+  function formatPart({ label, amount = '0' }: BalancePart): Metric {
+    return { label, value: hasBalances ? formatMoney(amount, currency) : undefined };
   }
+
+  const summary = (
+    <>
+      <HeaderFigure
+        {...formatPart(figure)}
+        trailing={
+          currencies.length > 1 ? (
+            <View style={styles.currencies}>
+              <ChipGroup
+                layout="wrap"
+                label={t('common.currency')}
+                options={currencies.map((code) => ({ value: code, label: code }))}
+                value={currency}
+                onChange={selectCurrency}
+              />
+            </View>
+          ) : null
+        }
+      />
+      <MetricsCard metrics={metrics.map(formatPart)} />
+      {action}
+    </>
+  );
 
   return (
     <ListScreen
@@ -84,24 +103,7 @@ export function BalanceLayout<Item>({
       header={
         <>
           {viewSwitch}
-          <HeaderFigure
-            {...formatPart(figure)}
-            trailing={
-              currencies.length > 1 ? (
-                <View style={styles.currencies}>
-                  <ChipGroup
-                    layout="wrap"
-                    label={t('common.currency')}
-                    options={currencies.map((code) => ({ value: code, label: code }))}
-                    value={currency}
-                    onChange={selectCurrency}
-                  />
-                </View>
-              ) : null
-            }
-          />
-          <MetricsCard metrics={metrics.map(formatPart)} />
-          {action}
+          {areBalancesUnavailable ? null : summary}
         </>
       }
       listHeader={

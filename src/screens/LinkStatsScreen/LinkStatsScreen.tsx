@@ -17,6 +17,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { DEFAULT_DAY_COUNT } from '@/hooks/usePeriodOptions';
 import type { RootScreenProps } from '@/navigation/types';
+import { useIsUnavailable } from '@/hooks/useIsUnavailable';
 
 import { ChannelResults } from './ChannelResults';
 import { PeriodSummary } from './PeriodSummary';
@@ -31,6 +32,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
   const statsQuery = useLinkStatsQuery(linkId, dayCount);
   const conversionsQuery = useOwnConversionsQuery({ linkId });
   const link = linkQuery.data;
+  const areStatsUnavailable = useIsUnavailable(statsQuery);
 
   const refetchSummary = (): Promise<unknown> =>
     Promise.all([linkQuery.refetch(), statsQuery.refetch()]);
@@ -53,7 +55,7 @@ export function LinkStatsScreen({ route }: RootScreenProps<'LinkStats'>): ReactE
         header={
           <PeriodSummary
             stats={statsQuery.data}
-            isLoading={statsQuery.isLoading}
+            isUnavailable={areStatsUnavailable}
             dayCount={dayCount}
             onDayCountChange={setDayCount}
           />

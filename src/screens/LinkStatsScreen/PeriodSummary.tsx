@@ -4,42 +4,45 @@ import { useTranslation } from 'react-i18next';
 import type { LinkStats } from '@/api/types';
 import { ChipGroup } from '@/components/ChipGroup';
 import { HeaderFigure } from '@/components/HeaderFigure';
-import { MISSING_VALUE } from '@/components/MetricsCard';
 import { TrafficMetrics } from '@/components/TrafficMetrics';
 import { usePeriodOptions } from '@/hooks/usePeriodOptions';
 import { useFormatters } from '@/i18n';
 
 interface PeriodSummaryProps {
   stats: LinkStats | undefined;
-  isLoading: boolean;
+  /** Leaves only the choice of period, since another one may be saved. */
+  isUnavailable: boolean;
   dayCount: number;
   onDayCountChange: (dayCount: number) => void;
 }
 
 export function PeriodSummary({
   stats,
-  isLoading,
+  isUnavailable,
   dayCount,
   onDayCountChange,
 }: PeriodSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const periodOptions = usePeriodOptions();
-  const earnings = stats ? formatMoney(stats.earnings, stats.currency) : MISSING_VALUE;
+  const periodChips = (
+    <ChipGroup
+      label={t('linkStats.period')}
+      options={periodOptions}
+      value={dayCount}
+      onChange={onDayCountChange}
+    />
+  );
+  if (isUnavailable) return periodChips;
 
   return (
     <>
       <HeaderFigure
         // While another period loads, `stats` is still the previous one's, and so is this label.
         label={t('linkStats.earned', { count: stats?.days.length ?? dayCount })}
-        value={isLoading ? undefined : earnings}
+        value={stats && formatMoney(stats.earnings, stats.currency)}
       />
-      <ChipGroup
-        label={t('linkStats.period')}
-        options={periodOptions}
-        value={dayCount}
-        onChange={onDayCountChange}
-      />
+      {periodChips}
       <TrafficMetrics totals={stats} />
     </>
   );

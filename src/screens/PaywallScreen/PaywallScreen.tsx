@@ -39,7 +39,11 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     };
     return (
       <PaywallLayout>
-        <QueryContent query={query} skeleton={<ListSkeleton layout="grouped" rowCount={1} />}>
+        <QueryContent
+          query={query}
+          layout="banner"
+          skeleton={<ListSkeleton layout="grouped" rowCount={1} />}
+        >
           {() => null}
         </QueryContent>
       </PaywallLayout>

@@ -48,7 +48,11 @@ export function PlanRequest({ brand }: { brand: Brand }): ReactElement {
         ) : null
       }
     >
-      <QueryContent query={configQuery} skeleton={<ListSkeleton layout="grouped" rowCount={1} />}>
+      <QueryContent
+        query={configQuery}
+        layout="banner"
+        skeleton={<ListSkeleton layout="grouped" rowCount={1} />}
+      >
         {() => (
           <CopyField
             label={t(

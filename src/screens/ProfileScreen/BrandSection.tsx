@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { RowSection } from '@/components/RowSection';
 import { useRestorePlan } from '@/hooks/useRestorePlan';
+import { ListSkeleton } from '@/components/ListSkeleton';
 
 import { PlanRow } from './PlanRow';
 
@@ -54,5 +55,13 @@ function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
 export function BrandSection(): ReactElement {
   const brandQuery = useOwnBrandQuery();
 
-  return <QueryContent query={brandQuery}>{(brand) => <BrandRows brand={brand} />}</QueryContent>;
+  return (
+    <QueryContent
+      query={brandQuery}
+      layout="banner"
+      skeleton={<ListSkeleton layout="grouped" rowCount={2} />}
+    >
+      {(brand) => <BrandRows brand={brand} />}
+    </QueryContent>
+  );
 }

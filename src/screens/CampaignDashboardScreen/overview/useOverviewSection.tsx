@@ -1,39 +1,35 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCampaignConversionsQuery } from '@/api/conversions';
 import type { CampaignStats, Conversion } from '@/api/types';
-import { DailyStatsChart } from '@/components/DailyStatsChart';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { SelectButton } from '@/components/SelectButton';
-import { usePeriodOptions } from '@/hooks/usePeriodOptions';
+import { DEFAULT_DAY_COUNT } from '@/hooks/usePeriodOptions';
 
 import type { SectionContext, SectionList } from '../sections';
 import { BudgetCard } from './BudgetCard';
+import { CampaignChart } from './CampaignChart';
 import { SetupReminder } from './SetupReminder';
-
-interface OverviewOptions {
-  stats: CampaignStats | undefined;
-  dayCount: number;
-  onDayCountChange: (dayCount: number) => void;
-  renderConversion: (conversion: Conversion) => ReactElement;
-}
+import { useCampaignStatsQuery } from '@/api/statistics';
 
 /** The chart and the budget, above the conversions that await a decision. */
 export function useOverviewSection(
   { campaignId, campaign, section }: SectionContext,
-  { stats, dayCount, onDayCountChange, renderConversion }: OverviewOptions,
+  stats: CampaignStats | undefined,
+  renderConversion: (conversion: Conversion) => ReactElement,
 ): SectionList<Conversion> {
   const { t } = useTranslation();
-  const periodOptions = usePeriodOptions();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const chartQuery = useCampaignStatsQuery(campaignId, dayCount);
   const query = useCampaignConversionsQuery(campaignId, 'pending', {
     enabled: section === 'overview',
   });
 
   return {
     query,
+    onRefresh: chartQuery.refetch,
     renderItem: renderConversion,
     listHeader: stats && campaign && (
       <>
@@ -42,19 +38,7 @@ export function useOverviewSection(
         stats.totals.conversions === 0 ? (
           <SetupReminder campaignId={campaignId} />
         ) : null}
-        <DailyStatsChart
-          days={stats.days}
-          currency={stats.currency}
-          earningsLabel={t('dashboard.commission')}
-          trailing={
-            <SelectButton
-              label={t('linkStats.period')}
-              options={periodOptions}
-              value={dayCount}
-              onChange={onDayCountChange}
-            />
-          }
-        />
+        <CampaignChart statsQuery={chartQuery} dayCount={dayCount} onDayCountChange={setDayCount} />
         <BudgetCard budget={stats.budget} currency={stats.currency} />
         <SectionHeader title={t('dashboard.review.title')} />
       </>

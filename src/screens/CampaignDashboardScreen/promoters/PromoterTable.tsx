@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import type { PromoterSort, PromoterStats } from '@/api/types';
 import { AnimatedValue } from '@/components/AnimatedValue';
@@ -12,16 +12,37 @@ import { sizes, spacing } from '@/themes';
 
 const COLUMNS = ['clicks', 'conversions', 'earnings'] as const;
 
+const MIN_EARNINGS_WIDTH = 80;
+const AMOUNT_CHARACTER_WIDTH = 8;
+
+/** The width of the earnings column that fits each of `amounts`, so that all rows stay aligned. */
+export function calculateEarningsWidth(amounts: readonly string[]): number {
+  const widths = amounts.map((amount) => amount.length * AMOUNT_CHARACTER_WIDTH);
+  return Math.max(MIN_EARNINGS_WIDTH, ...widths) + spacing.sm;
+}
+
+function useColumnStyles(earningsWidth: number): Record<PromoterSort, ViewStyle> {
+  const { fontScale } = useWindowDimensions();
+  return {
+    clicks: { minWidth: 48 * fontScale },
+    conversions: { minWidth: 52 * fontScale },
+    earnings: { minWidth: earningsWidth * fontScale },
+  };
+}
+
 interface PromoterTableHeaderProps {
+  earningsWidth: number;
   sort: PromoterSort;
   onSortChange: (sort: PromoterSort) => void;
 }
 
 export function PromoterTableHeader({
+  earningsWidth,
   sort,
   onSortChange,
 }: PromoterTableHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const columnStyles = useColumnStyles(earningsWidth);
 
   return (
     <View style={styles.header}>
@@ -35,7 +56,7 @@ export function PromoterTableHeader({
               column: t(`components.metrics.${column}`),
             })}
             onPress={() => onSortChange(column)}
-            style={[styles.headerCell, styles[column]]}
+            style={[styles.headerCell, columnStyles[column]]}
           >
             {column === sort ? <Icon name="arrow-down" size={14} color="primary" /> : null}
             <Text variant="badge" color={column === sort ? 'primary' : 'onSurfaceVariant'}>
@@ -48,8 +69,14 @@ export function PromoterTableHeader({
   );
 }
 
-export function PromoterTableRow({ promoter }: { promoter: PromoterStats }): ReactElement {
+interface PromoterTableRowProps {
+  promoter: PromoterStats;
+  earningsWidth: number;
+}
+
+export function PromoterTableRow({ promoter, earningsWidth }: PromoterTableRowProps): ReactElement {
   const { t } = useTranslation();
+  const columnStyles = useColumnStyles(earningsWidth);
   const { formatCompactCount, formatMoney } = useFormatters();
   const name = promoter.promoterName ?? t('conversions.deletedPromoter');
   const values = {
@@ -73,7 +100,7 @@ export function PromoterTableRow({ promoter }: { promoter: PromoterStats }): Rea
       </View>
       <View style={styles.cells}>
         {COLUMNS.map((column) => (
-          <View key={column} style={[styles.cell, styles[column]]}>
+          <View key={column} style={[styles.cell, columnStyles[column]]}>
             <AnimatedValue
               variant={column === 'earnings' ? 'bodyStrong' : 'body'}
               value={values[column]}
@@ -112,7 +139,4 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
   },
   cell: { alignItems: 'flex-end' },
-  clicks: { minWidth: 48 },
-  conversions: { minWidth: 52 },
-  earnings: { minWidth: 88, paddingLeft: spacing.sm },
 });

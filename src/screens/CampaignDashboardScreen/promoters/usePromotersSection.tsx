@@ -1,27 +1,40 @@
-import { type ReactElement, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCampaignPromotersQuery } from '@/api/statistics';
 import type { PromoterSort, PromoterStats } from '@/api/types';
 import { EmptyState } from '@/components/EmptyState';
+import { useFormatters } from '@/i18n';
 
 import type { SectionContext, SectionList } from '../sections';
-import { PromoterTableHeader, PromoterTableRow } from './PromoterTable';
+import { calculateEarningsWidth, PromoterTableHeader, PromoterTableRow } from './PromoterTable';
 
 export function usePromotersSection({
   campaignId,
   section,
 }: SectionContext): SectionList<PromoterStats> {
   const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const [sort, setSort] = useState<PromoterSort>('earnings');
   const query = useCampaignPromotersQuery(campaignId, sort, { enabled: section === 'promoters' });
+  const earningsWidth = calculateEarningsWidth(
+    (query.data ?? []).map(({ earnings, currency }) => formatMoney(earnings, currency)),
+  );
+  const renderPromoter = useCallback(
+    (promoter: PromoterStats) => (
+      <PromoterTableRow promoter={promoter} earningsWidth={earningsWidth} />
+    ),
+    [earningsWidth],
+  );
 
   return {
     query,
     renderItem: renderPromoter,
     keyExtractor: (promoter) => promoter.linkId,
     listHeader:
-      query.data?.length === 0 ? null : <PromoterTableHeader sort={sort} onSortChange={setSort} />,
+      query.data?.length === 0 ? null : (
+        <PromoterTableHeader earningsWidth={earningsWidth} sort={sort} onSortChange={setSort} />
+      ),
     emptyState: (
       <EmptyState
         icon="account-multiple-outline"
@@ -30,8 +43,4 @@ export function usePromotersSection({
       />
     ),
   };
-}
-
-function renderPromoter(promoter: PromoterStats): ReactElement {
-  return <PromoterTableRow promoter={promoter} />;
 }

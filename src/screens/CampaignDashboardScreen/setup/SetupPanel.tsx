@@ -30,7 +30,7 @@ export function SetupPanel({ campaign, logEntries }: SetupPanelProps): ReactElem
   return (
     <>
       {statusBanner}
-      <QueryContent query={setupQuery}>
+      <QueryContent query={setupQuery} layout="banner">
         {(setup) => (
           <>
             <CopyField label={t('setup.postbackUrl')} value={setup.postbackUrl} variant="code" />

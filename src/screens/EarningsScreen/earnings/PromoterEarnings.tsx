@@ -54,6 +54,7 @@ export function PromoterEarnings({ viewSwitch }: { viewSwitch?: ReactNode }): Re
       renderItem={renderWithdrawal}
       emptyState={
         <EmptyState
+          isCompact
           icon="wallet-outline"
           title={t('earnings.history.emptyTitle')}
           message={t('earnings.history.emptyMessage')}

@@ -52,6 +52,7 @@ export function BrandFunding({ viewSwitch }: { viewSwitch?: ReactNode }): ReactE
       renderItem={renderFunding}
       emptyState={
         <EmptyState
+          isCompact
           icon="bank-outline"
           title={t('funding.history.emptyTitle')}
           message={t('funding.history.emptyMessage')}
