@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -9,21 +9,15 @@ import { ContentPanelEnd } from './ContentPanelEnd';
 import { ScreenFrame, type ScreenProps } from './ScreenFrame';
 
 interface FormScreenProps extends ScreenProps {
-  scrollViewRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
   children: ReactNode;
 }
 
 /** A screen that keeps the focused field and its footer above the keyboard. */
-export function FormScreen({
-  scrollViewRef,
-  children,
-  ...screenProps
-}: FormScreenProps): ReactElement {
+export function FormScreen({ children, ...screenProps }: FormScreenProps): ReactElement {
   return (
     <ScreenFrame {...screenProps}>
       {(scrollingHeader, footerHeight) => (
         <KeyboardAwareScrollView
-          ref={scrollViewRef}
           // Leaves room for the footer and for the message under the focused field.
           bottomOffset={footerHeight + spacing.xxxl}
           keyboardDismissMode="interactive"

@@ -1,5 +1,5 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface InputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
   label: string;
   /** Leaves the label to screen readers, for a field that its placeholder and icon explain. */
   isLabelHidden?: boolean;

@@ -1,8 +1,10 @@
 import { useField } from 'formik';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, use, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Input, type InputProps } from './Input';
 import { SheetTypingContext } from './SheetTypingContext';
+import { useInvalidFieldFocus } from '@/hooks/useInvalidFieldFocus';
 
 export interface TextFieldProps extends Omit<InputProps, 'value'> {
   /** The name of a string value in the enclosing Formik form. */
@@ -10,6 +12,7 @@ export interface TextFieldProps extends Omit<InputProps, 'value'> {
 }
 
 export function TextField({
+  ref,
   name,
   error,
   onChangeText,
@@ -18,6 +21,9 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [field, meta, { setValue, setTouched }] = useField<string>(name);
   const reportTyping = use(SheetTypingContext);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+  useInvalidFieldFocus(name, inputRef);
 
   // Formik's value reaches a sheet's portal one render late. An input controlled by it directly
   // would revert each keystroke for that render, which moves the caret and ends IME composition.
@@ -27,6 +33,7 @@ export function TextField({
   return (
     <Input
       {...inputProps}
+      ref={inputRef}
       value={draft.text}
       error={error ?? (meta.touched ? meta.error : undefined)}
       onChangeText={(text) => {

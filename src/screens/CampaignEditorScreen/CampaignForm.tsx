@@ -1,8 +1,7 @@
 import { FormikProvider } from 'formik';
-import { type ReactElement, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '@/api/errorMessages';
 import type { Campaign } from '@/api/types';
@@ -36,7 +35,6 @@ export function CampaignForm({
   campaign,
 }: CampaignFormProps): ReactElement {
   const { t } = useTranslation();
-  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { form, pendingAction, publishError, submitForm } = useCampaignForm(
     initialValues,
     campaign,
@@ -48,14 +46,11 @@ export function CampaignForm({
     Keyboard.dismiss();
     const [errors] = await Promise.all([form.validateForm(), submitForm(action)]);
     if (Object.keys(errors).length > 0) showToast({ message: t('editor.invalid'), tone: 'error' });
-    if (errors.title || errors.destinationUrl || errors.commissionValue)
-      scrollViewRef.current?.scrollTo({ y: 0 });
   };
 
   return (
     <FormikProvider value={form}>
       <FormScreen
-        scrollViewRef={scrollViewRef}
         title={title}
         actions={<CampaignStatusBadge status={status} />}
         header={<CampaignPreview brand={brand} values={form.values} />}

@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { type CampaignValues, parseCommissionValue } from './campaignValues';
 const COMMISSION_TYPES = ['percent', 'fixed'] as const;
 
 interface CommissionFieldProps {
-  inputRef: Ref<TextInput>;
+  inputRef: RefObject<TextInput | null>;
   isTypeLocked: boolean;
 }
 
