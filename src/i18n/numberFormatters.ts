@@ -34,6 +34,11 @@ const COMPACT_UNITS: Record<Language, [size: number, suffix: string][]> = {
   'zh-Hans': [[1e8, '亿'], [1e4, '万']],
 };
 
+/** French groups digits with a narrow no-break space, which is barely visible in the app's fonts. */
+function widenSpaces(text: string): string {
+  return text.replaceAll('\u202f', '\u00a0');
+}
+
 export function createNumberFormatters(language: Language, locale: string): NumberFormatters {
   const numberFormat = new Intl.NumberFormat(locale);
   const decimalSeparator = numberFormat.format(0.5).includes(',') ? ',' : '.';
@@ -55,13 +60,17 @@ export function createNumberFormatters(language: Language, locale: string): Numb
 
   function formatMoney(amount: string, currency: string): string {
     // Hermes formats through a double, which preserves a rounded amount of up to 15 digits.
-    return getMoneyFormat(currency).format(Number(roundMoney(amount, currency)));
+    return widenSpaces(getMoneyFormat(currency).format(Number(roundMoney(amount, currency))));
+  }
+
+  function formatCount(count: number): string {
+    return widenSpaces(numberFormat.format(count));
   }
 
   function formatCompactCount(count: number): string {
     const unit = COMPACT_UNITS[language].find(([size]) => count >= size);
     if (!unit || count < MIN_COMPACT_COUNT) {
-      return numberFormat.format(count);
+      return formatCount(count);
     }
     const [size, suffix] = unit;
     // Truncate, so that 999,999 is 999.9K and not 1,000K.
@@ -72,7 +81,7 @@ export function createNumberFormatters(language: Language, locale: string): Numb
     formatMoney,
     formatMoneyList: (amounts) =>
       amounts.map(({ amount, currency }) => formatMoney(amount, currency)).join(' + '),
-    formatCount: (count) => numberFormat.format(count),
+    formatCount,
     formatCompactCount,
     formatPercent: (percent, maxDecimals = 2) =>
       getPercentFormat(maxDecimals).format(Number(percent) / 100),

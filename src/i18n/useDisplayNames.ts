@@ -27,7 +27,7 @@ const getDisplayNames = memoize((language: Language): DisplayNames => {
     countryOptions: Object.entries(countries).map(([value, label]) => ({ value, label })),
     currencyOptions: Object.entries(currencies).map(([value, name]) => ({
       value,
-      label: `${name} (${value})`,
+      label: name === value ? value : `${name} (${value})`,
     })),
     getCountryName: (country) => countries[country] ?? country,
   };

@@ -8,6 +8,7 @@ test.each([
   ['en', '1.005', 'USD', '$1.01'],
   ['en', '1500.50', 'IDR', 'IDR\u00a01,500.50'],
   ['de', '1234.50', 'EUR', '1.234,50\u00a0€'],
+  ['fr', '1234.50', 'EUR', '1\u00a0234,50\u00a0€'],
   ['ja', '240', 'JPY', '￥240'],
 ] as const)('formatMoney in %s shows %s %s as %s', (language, amount, currency, expectedText) => {
   expect(getFormatters(language).formatMoney(amount, currency)).toBe(expectedText);
