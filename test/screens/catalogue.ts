@@ -113,7 +113,7 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
       { name: 'dashboard-new', path: newDashboard, scrollCount: 1 },
       { name: 'dashboard-new-conversions', path: `${newDashboard}?section=conversions` },
       { name: 'dashboard-new-promoters', path: `${newDashboard}?section=promoters` },
-      { name: 'setup', path: setup, scrollCount: 3 },
+      { name: 'setup', path: setup, scrollCount: 2 },
       { name: 'setup-new', path: `${newDashboard}?section=setup` },
       { name: 'setup-test-sheet', path: setup, steps: [pressButton('setup.guides.test.title')] },
       { name: 'setup-script-sheet', path: setup, steps: [pressButton('setup.guides.script.title')] },

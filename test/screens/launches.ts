@@ -4,6 +4,7 @@ import type { Page, Route } from '@playwright/test';
 
 /** Without answers to these, the app would not get as far as a screen. */
 const SESSION_PATHS = ['/config', '/me', '/stream'];
+const QUERY_RETRY_DELAY_MS = 1000;
 const API_URLS = `http://${PREVIEW_API_HOST}/**`;
 
 /** `offline` has saved data, and `uncached` is offline without any. */
@@ -60,20 +61,26 @@ function overrideVersions(minVersion: string) {
   return overrideResponse('/config', { latestVersion: '99.0.0', minVersion, supportEmail: null });
 }
 
-/** Allows the camera. Every frame then contains `barcodes`, or fails if that is null. */
-function startCamera(barcodes: string[] | null) {
+/** Allows the camera. Every frame then contains `barcodes`. */
+function startCamera(barcodes: string[]) {
   return async (page: Page) => {
     await page.context().grantPermissions(['camera']);
     await page.evaluate((values) => {
       class BarcodeDetector {
         async detect() {
-          if (!values) throw new Error('the camera is unavailable');
           return values.map((rawValue) => ({ rawValue, boundingBox: {} }));
         }
       }
       Object.assign(globalThis, { BarcodeDetector });
     }, barcodes);
   };
+}
+
+async function disableCamera(page: Page) {
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error('the camera is in use'));
+  });
 }
 
 /** A screen keeps the data that it has loaded, so each of these needs its own start of the app. */
@@ -88,14 +95,18 @@ export const LAUNCHES: Launch[] = [
   { state: 'error', beforeLoad: interceptData(abortRequest) },
   { state: 'submitting', isPending: true, beforeLoad: interceptWrites(ignoreRequest) },
   { state: 'failed', beforeLoad: interceptWrites(abortRequest) },
-  { state: 'unreachable', beforeLoad: (page) => page.route(API_URLS, abortRequest) },
+  {
+    state: 'unreachable',
+    beforeLoad: (page) => page.route(API_URLS, abortRequest),
+    afterLoad: (page) => page.waitForTimeout(2 * QUERY_RETRY_DELAY_MS),
+  },
   { state: 'crash', beforeLoad: overrideResponse('/campaigns*', { items: [{}] }) },
   { state: 'update-available', beforeLoad: overrideVersions('1.0.0') },
   { state: 'update-required', beforeLoad: overrideVersions('99.0.0') },
   { state: 'no-store', afterLoad: (page) => page.evaluate('fakeBilling.plans = []') },
   { state: 'camera', afterLoad: startCamera([]) },
   { state: 'camera-scanned', afterLoad: startCamera(['https://vouchmint.example/r/K7M2QX9A']) },
-  { state: 'camera-failed', afterLoad: startCamera(null) },
+  { state: 'camera-failed', afterLoad: disableCamera },
 ];
 
 /** Starts the app with no saved data. Reusing `page` is several times faster than opening one. */
