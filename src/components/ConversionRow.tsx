@@ -66,9 +66,10 @@ export function ConversionRow({
   const saleLine = joinParts([
     isBrand && (conversion.promoterName ?? t('conversions.deletedPromoter')),
     saleAmount && t('conversions.sale', { amount: formatMoney(saleAmount, currency) }),
-    isPositiveAmount(refundedAmount) &&
-      t('conversions.refunded', { amount: formatMoney(refundedAmount, currency) }),
   ]);
+  const refundLine =
+    isPositiveAmount(refundedAmount) &&
+    t('conversions.refunded', { amount: formatMoney(refundedAmount, currency) });
   const detailLines = subject ? [saleLine, stateLine] : [joinParts([stateLine, saleLine])];
 
   return (
@@ -78,7 +79,7 @@ export function ConversionRow({
         tone={tone}
         title={subject || stateLabel}
         maxTitleLines={showsCampaign ? 2 : undefined}
-        details={[...detailLines, getCancellationReason(conversion, t)]}
+        details={[...detailLines, refundLine, getCancellationReason(conversion, t)]}
         trailing={
           <MoneyText
             amount={conversion.commission}

@@ -10,7 +10,7 @@ import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const MASKED_VALUE = '•'.repeat(16);
+const MASKED_VALUE = '•'.repeat(10);
 
 interface CopyFieldProps {
   label: string;

@@ -20,7 +20,9 @@ interface DetailRowProps extends RowAppearance {
   title: string;
   maxTitleLines?: number;
   /** An amount or a badge. */
-  trailing: ReactNode;
+  trailing?: ReactNode;
+  /** Drawn over the icon's top right corner. */
+  iconBadge?: ReactNode;
   /** Caption lines under the title; empty ones are omitted. */
   details: (string | false | null | undefined)[];
   onPress?: () => void;
@@ -33,6 +35,7 @@ export function DetailRow({
   title,
   maxTitleLines,
   trailing,
+  iconBadge,
   details,
   onPress,
 }: DetailRowProps): ReactElement {
@@ -41,6 +44,7 @@ export function DetailRow({
     <>
       <View style={styles.icon}>
         <IconCircle icon={icon} tone={tone} />
+        {iconBadge ? <View style={styles.iconBadge}>{iconBadge}</View> : null}
       </View>
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
   },
   // Stays beside the title in a row of many lines.
   icon: { alignSelf: 'flex-start', marginVertical: 2 },
+  iconBadge: { position: 'absolute', top: -2, right: -2 },
   body: {
     flex: 1,
     flexDirection: 'row',

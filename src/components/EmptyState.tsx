@@ -35,7 +35,7 @@ export function EmptyState({
   const { height, fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       {isCompact || height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
         <IconCircle icon={icon} tone={tone} size={56} />
       ) : (
@@ -71,6 +71,7 @@ const createStyles = defineStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  compact: { paddingVertical: spacing.xs },
   illustration: { width: 188, height: 112, marginBottom: spacing.lg },
   backCard: { width: 156, height: 80, borderRadius: radii.card, transform: [{ rotate: '-6deg' }] },
   frontCard: {

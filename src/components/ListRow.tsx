@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   subtitle?: string;
   /** Drawn in a circle of `tone`. Pass `leading` for anything else. */
   icon?: IconName;
@@ -27,6 +28,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   titleColor,
+  maxTitleLines,
   subtitle,
   icon,
   tone,
@@ -44,7 +46,7 @@ export function ListRow({
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
         <View style={styles.titles}>
-          <Text variant="row" color={titleColor}>
+          <Text variant="row" color={titleColor} numberOfLines={maxTitleLines}>
             {title}
           </Text>
           {subtitle ? (

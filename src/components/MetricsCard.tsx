@@ -9,7 +9,8 @@ import { AnimatedValue } from './AnimatedValue';
 import { MetricsSurface } from './MetricsSurface';
 import { Text } from './Text';
 
-const COLUMN_FONT_SIZES = [18, 16, 14];
+const ROW_FONT_SIZE = 18;
+const COLUMN_FONT_SIZES = [ROW_FONT_SIZE, 16, 14];
 const LABEL_FONT_SIZE = 13;
 /** A wider label wraps. */
 const MAX_LABEL_WIDTH = 104;
@@ -29,19 +30,23 @@ interface MetricsCardProps {
 export function MetricsCard({ metrics }: MetricsCardProps): ReactElement {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
-  const availableWidth = useContentWidth() - 2 * spacing.xl - 2 * spacing.sm * (metrics.length - 1);
+  const innerWidth = useContentWidth() - 2 * spacing.xl;
+  const availableWidth = innerWidth - 2 * spacing.sm * (metrics.length - 1);
 
   const columnFontSize = COLUMN_FONT_SIZES.find(
     (size) => estimateColumnsWidth(metrics, size) * fontScale <= availableWidth,
   );
   const isStacked = columnFontSize === undefined;
+  const hasLabelsBeside = metrics.every(
+    (metric) => estimateRowWidth(metric) * fontScale <= innerWidth,
+  );
 
   return (
     <MetricsSurface style={[styles.card, !isStacked && styles.columns]}>
       {metrics.map((metric, index) => (
         <Fragment key={metric.label}>
           {index > 0 ? <View style={styles.divider} /> : null}
-          <View accessible style={isStacked ? styles.row : styles.column}>
+          <View accessible style={isStacked ? hasLabelsBeside && styles.row : styles.column}>
             <Text variant="caption" color="onMetricsCardVariant">
               {metric.label}
             </Text>
@@ -64,6 +69,10 @@ function estimateColumnsWidth(metrics: readonly Metric[], fontSize: number): num
     const labelWidth = Math.min(estimateTextWidth(label) * LABEL_FONT_SIZE, MAX_LABEL_WIDTH);
     return total + Math.max(estimateFigureWidth(value) * fontSize, labelWidth);
   }, 0);
+}
+
+function estimateRowWidth({ label, value = MISSING_VALUE }: Metric): number {
+  return estimateTextWidth(label) * LABEL_FONT_SIZE + estimateFigureWidth(value) * ROW_FONT_SIZE;
 }
 
 const createStyles = defineStyles(({ colors }) => ({

@@ -15,6 +15,7 @@ import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SurfaceContext } from './SurfaceContext';
 import { SurfaceFade } from './SurfaceFade';
+import { HEADER_FONT_SCALE, MaxFontScaleContext } from './Text';
 
 /** The props that `ListScreen`, `ScrollScreen` and `FormScreen` share. */
 export interface ScreenProps extends ScreenHeaderProps {
@@ -64,7 +65,9 @@ export function ScreenFrame({
     <ScreenBackground>
       <View style={[styles.fixedHeader, { paddingTop: insets.top + spacing.sm }]}>
         {isOnline ? null : (
-          <Banner tone="warning" icon="cloud-off-outline" message={t('components.offline')} />
+          <MaxFontScaleContext value={HEADER_FONT_SCALE}>
+            <Banner tone="warning" icon="cloud-off-outline" message={t('components.offline')} />
+          </MaxFontScaleContext>
         )}
         {goBack ? <ScreenHeader {...headerProps} onBack={goBack} /> : null}
       </View>

@@ -5,9 +5,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing } from '@/themes';
 
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { HEADER_FONT_SCALE, MaxFontScaleContext, Text } from './Text';
 
 export const NARROW_WINDOW_WIDTH = 360;
+
+/** A tab's title is often one word, which would break beside the actions. */
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -30,28 +33,36 @@ export function ScreenHeader({
   const isLarge = onBack === undefined;
 
   return (
-    <View style={styles.header}>
-      {onBack ? <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} /> : null}
-      <View style={[styles.titles, isLarge && styles.largeTitles]}>
-        {title ? (
-          <Text
-            variant={isLarge ? 'title' : 'row'}
-            role="heading"
-            numberOfLines={isLarge ? undefined : 2}
-            maxFontSizeMultiplier={1.3}
-            style={isLarge && isNarrow && styles.narrowTitle}
-          >
-            {title}
-          </Text>
+    <MaxFontScaleContext value={HEADER_FONT_SCALE}>
+      <View style={styles.header}>
+        {onBack ? (
+          <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />
         ) : null}
-        {subtitle ? (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={isLarge ? undefined : 1}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <View style={[styles.titles, isLarge && styles.largeTitles]}>
+          {title ? (
+            <Text
+              variant={isLarge ? 'title' : 'row'}
+              role="heading"
+              numberOfLines={isLarge ? undefined : 2}
+              {...(isLarge && actions ? SINGLE_LINE_PROPS : null)}
+              style={isLarge && isNarrow && styles.narrowTitle}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={isLarge ? undefined : 1}
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -14,14 +14,18 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   // iOS's white thumb is hard to see on the dark palette's cream track.
-  const thumbProps = Platform.OS === 'ios' && value && { thumbColor: colors.onPrimary };
+  const onColors = Platform.select({ ios: { thumbColor: colors.onPrimary } });
+  const offColors = Platform.select({
+    ios: {},
+    default: { thumbColor: colors.placeholder, trackColor: { false: colors.outline } },
+  });
 
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Switch
-          {...thumbProps}
+          {...(value ? onColors : offColors)}
           accessibilityLabel={rowProps.title}
           disabled={rowProps.isDisabled}
           value={value}

@@ -1,9 +1,14 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, useTheme } from '@/themes';
 
 export const MAX_FONT_SCALE = 2;
+/** For titles, which are large already, and for bars, which take their height from the content. */
+export const HEADER_FONT_SCALE = 1.3;
+
+/** How far the system's text size may enlarge the `Text` inside. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,7 +27,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       {...textProps}
       style={[
         typography[variant],

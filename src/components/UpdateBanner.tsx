@@ -7,7 +7,7 @@ import { defineStyles, spacing, useStyles } from '@/themes';
 
 import { Button } from './Button';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { HEADER_FONT_SCALE, MaxFontScaleContext, Text } from './Text';
 
 interface UpdateBannerProps {
   onUpdate: () => void;
@@ -21,10 +21,17 @@ export function UpdateBanner({ onUpdate, onDismiss }: UpdateBannerProps): ReactE
 
   return (
     <View style={[styles.banner, { paddingTop: insets.top + spacing.sm }]}>
-      <Text variant="chip" color="primary" aria-live="polite" style={styles.message}>
-        {t('update.available')}
-      </Text>
-      <Button size="compact" label={t('update.action')} onPress={onUpdate} style={styles.action} />
+      <MaxFontScaleContext value={HEADER_FONT_SCALE}>
+        <Text variant="chip" color="primary" aria-live="polite" style={styles.message}>
+          {t('update.available')}
+        </Text>
+        <Button
+          size="compact"
+          label={t('update.action')}
+          onPress={onUpdate}
+          style={styles.action}
+        />
+      </MaxFontScaleContext>
       <IconButton
         icon="close"
         variant="plain"

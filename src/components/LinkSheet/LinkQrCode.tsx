@@ -36,6 +36,8 @@ export function LinkQrCode({ url, code }: LinkQrCodeProps): ReactElement {
           <Text
             variant="figureSmall"
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             aria-label={`${t('channels.code')}: ${[...code].join(' ')}`}
             style={styles.code}
           >

@@ -8,7 +8,7 @@ import type { PublicBrand } from '@/api/types';
 import { BrandLogo } from '@/components/BrandLogo';
 import { Icon } from '@/components/Icon';
 import { Skeleton } from '@/components/Skeleton';
-import { Text } from '@/components/Text';
+import { HEADER_FONT_SCALE, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radii, sizes, spacing, useTheme } from '@/themes';
 
@@ -29,11 +29,11 @@ export function BrandHeader({ brand }: { brand: PublicBrand }): ReactElement {
           category={brand.category}
           size={LOGO_SIZE}
         />
-        <View style={styles.fill}>
+        <View style={styles.titles}>
           <Text
             variant={isShortName ? 'title' : 'section'}
             role="heading"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
             style={isShortName && styles.name}
           >
             {brand.name}
@@ -77,7 +77,15 @@ export function BrandHeaderSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  // A name that does not fit beside the logo moves under it.
+  identity: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+  },
+  titles: { maxWidth: '100%' },
   fill: { flex: 1 },
   name: { fontSize: 22, lineHeight: 29 },
   website: {

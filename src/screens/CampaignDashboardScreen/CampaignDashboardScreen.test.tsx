@@ -111,3 +111,11 @@ describe('offline, with a period that is not saved', () => {
     expect(await screen.findByLabelText(/Clicks by day/)).toBeOnTheScreen();
   });
 });
+
+test('an empty list of conversions points to Setup', async () => {
+  await renderApp(await createOwnedReferral('dashboard?section=conversions'));
+
+  await pressButton('Open Setup');
+
+  expect(await screen.findByText('Postback URL')).toBeOnTheScreen();
+});

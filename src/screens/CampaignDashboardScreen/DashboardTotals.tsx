@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { CampaignStats } from '@/api/types';
 import { HeaderFigure } from '@/components/HeaderFigure';
@@ -19,7 +19,8 @@ export function DashboardTotals({ stats }: { stats: CampaignStats | undefined })
   const { formatMoney } = useFormatters();
   const owed = stats && formatMoney(stats.totals.commissionOwed, stats.currency);
   const owedWidth = estimateFigureWidth(owed ?? '') * useTheme().typography.figure.fontSize;
-  const isPaidBelow = useContentWidth() - owedWidth < MIN_PAID_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isPaidBelow = useContentWidth() < (owedWidth + MIN_PAID_COLUMN_WIDTH) * fontScale;
 
   return (
     <>

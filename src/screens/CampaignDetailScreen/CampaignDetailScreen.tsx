@@ -47,6 +47,7 @@ export function CampaignDetailScreen({
               <ListRow
                 leading={<BrandLogo {...campaign.brand} />}
                 title={campaign.brand.name}
+                maxTitleLines={1}
                 subtitle={t('campaignDetail.brandCampaigns')}
                 onPress={() =>
                   navigation.navigate('Brand', { brandId: campaign.brandId }, { pop: true })

@@ -38,6 +38,7 @@ export function CampaignsScreen({ navigation }: TabScreenProps<'Campaigns'>): Re
 
   const brand = brandQuery.data;
   const campaigns = campaignsQuery.data ?? [];
+  const hasMetrics = !areBalancesUnavailable && campaignsQuery.data?.length !== 0;
 
   if (brand === null) {
     return (
@@ -67,9 +68,7 @@ export function CampaignsScreen({ navigation }: TabScreenProps<'Campaigns'>): Re
       }
       header={
         <>
-          {areBalancesUnavailable ? null : (
-            <CommissionMetrics balances={balancesQuery.data?.balances} />
-          )}
+          {hasMetrics ? <CommissionMetrics balances={balancesQuery.data?.balances} /> : null}
           <RecordSaleButton campaigns={campaigns} />
         </>
       }

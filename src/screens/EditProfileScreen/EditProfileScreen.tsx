@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useUpdateMeMutation } from '@/api/account';
 import { useCurrentUser } from '@/auth';
 import { EditFormScreen } from '@/components/EditFormScreen';
-import { Input } from '@/components/Input';
 import { ProfileFields } from '@/components/ProfileFields';
 import { createProfileSchema, getProfileValues } from '@/utils/profileForm';
+import { FieldFrame } from '@/components/FieldFrame';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { spacing } from '@/themes';
 
 const profileSchema = createProfileSchema();
 
@@ -23,7 +27,16 @@ export function EditProfileScreen(): ReactElement {
       onSave={updateMe}
     >
       <ProfileFields />
-      <Input label={t('profile.email')} value={user.email} editable={false} icon="lock-outline" />
+      <FieldFrame label={t('profile.email')} isDisabled>
+        <Text selectable style={styles.email}>
+          {user.email}
+        </Text>
+        <Icon name="lock-outline" size={20} color="onSurfaceVariant" />
+      </FieldFrame>
     </EditFormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  email: { flex: 1, paddingVertical: spacing.md },
+});

@@ -20,7 +20,7 @@ export function NotificationRow({ notification }: { notification: Notification }
     <DetailRow
       {...content}
       details={[body, formatters.formatRelativeTime(notification.createdAt)]}
-      trailing={
+      iconBadge={
         notification.readAt ? null : (
           <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
         )
@@ -31,5 +31,12 @@ export function NotificationRow({ notification }: { notification: Notification }
 }
 
 const createStyles = defineStyles(({ colors }) => ({
-  unreadDot: { width: 10, height: 10, borderRadius: radii.round, backgroundColor: colors.primary },
+  unreadDot: {
+    width: 14,
+    height: 14,
+    borderWidth: 2,
+    borderColor: colors.card,
+    borderRadius: radii.round,
+    backgroundColor: colors.error,
+  },
 }));

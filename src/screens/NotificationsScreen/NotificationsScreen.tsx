@@ -64,6 +64,11 @@ export function NotificationsScreen({
           icon="bell-outline"
           title={t('notifications.empty.title')}
           message={t('notifications.empty.message')}
+          action={{
+            label: t('brand.empty.action'),
+            variant: 'secondary',
+            onPress: () => navigation.popTo('Home', { screen: 'Discover' }),
+          }}
         />
       }
     />

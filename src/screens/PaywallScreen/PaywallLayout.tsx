@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { Text } from '@/components/Text';
+import { HEADER_FONT_SCALE, Text } from '@/components/Text';
 
 const BENEFITS = [
   { name: 'campaigns', icon: 'bullhorn-outline' },
@@ -29,7 +29,7 @@ export function PaywallLayout({ offer, footer, children }: PaywallLayoutProps): 
       title={t('paywall.title')}
       header={
         <>
-          <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
             {t('paywall.headline')}
           </Text>
           {offer}

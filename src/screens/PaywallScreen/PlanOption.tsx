@@ -43,7 +43,13 @@ export function PlanOption({
             {plan.name}
           </Text>
           <View style={styles.price}>
-            <MoneyText variant="title" color={color} amount={plan.price} currency={plan.currency} />
+            <MoneyText
+              variant="figureSmall"
+              style={styles.amount}
+              color={color}
+              amount={plan.price}
+              currency={plan.currency}
+            />
             <Text color={secondaryColor} style={styles.period}>
               {t('paywall.perMonth')}
             </Text>
@@ -66,5 +72,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   price: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
+  amount: { fontSize: 27, lineHeight: 35 },
   period: { marginBottom: 2 },
 });

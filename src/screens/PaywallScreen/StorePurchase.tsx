@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ApiError } from '@/api/ApiError';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { HEADER_FONT_SCALE, Text } from '@/components/Text';
 import {
   type PlanActivationResult,
   useActivatePlanMutation,
@@ -53,7 +53,12 @@ export function StorePurchase({ plans, initialPlan }: StorePurchaseProps): React
           {failureMessage ? (
             <Banner tone="error" message={failureMessage} />
           ) : (
-            <Text variant="caption" color="onSurfaceVariant" align="center">
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              align="center"
+              maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            >
               {t('paywall.renewalTerms', {
                 price: formatMoney(selectedPlan.price, selectedPlan.currency),
               })}

@@ -13,6 +13,7 @@ import { useRestorePlan } from '@/hooks/useRestorePlan';
 import { ListSkeleton } from '@/components/ListSkeleton';
 
 import { PlanRow } from './PlanRow';
+import { usePlansQuery } from '@/api/plans';
 
 const LOGO_SIZE = 36;
 
@@ -20,6 +21,7 @@ function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { restorePlan, isRestoring } = useRestorePlan();
+  const hasStore = Boolean(usePlansQuery().data?.length);
 
   return (
     <RowSection label={t('onboarding.brand.title')}>
@@ -36,11 +38,12 @@ function BrandRows({ brand }: { brand: Brand | null }): ReactElement {
           )
         }
         title={brand?.name ?? t('profile.brand.setUp')}
+        maxTitleLines={1}
         subtitle={t('profile.brand.summary')}
         onPress={() => navigation.navigate('EditBrand')}
       />
       {brand && <PlanRow brand={brand} />}
-      {brand && (
+      {brand && hasStore && (
         <ActionRow
           icon="restore"
           title={t('paywall.restore')}

@@ -1,6 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServer, enterText, pressButton, renderApp, selectOption } from '@test/app';
+import {
+  createTestServer,
+  createTestServices,
+  enterText,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '@test/app';
 
 test('asks for the brand before it gives a promoter the brand role', async () => {
   const server = createTestServer();
@@ -48,6 +55,18 @@ test('shows the plan as active after Restore', async () => {
   await pressButton('Restore purchase');
 
   expect(await screen.findByText('Active')).toBeOnTheScreen();
+});
+
+test('offers no Restore where there is no store', async () => {
+  const server = createTestServer();
+  const services = createTestServices(server);
+  services.billing.plans = [];
+  const user = await server.scenario.createBrandOwner({ hasPlan: false });
+
+  await renderApp({ server, services, user, route: '/profile' });
+
+  await screen.findByText('No plan');
+  expect(screen.queryByText('Restore purchase')).not.toBeOnTheScreen();
 });
 
 test('revokes the session when sign-out is confirmed', async () => {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ export function useConversionsSection(
   renderConversion: (conversion: Conversion) => ReactElement,
 ): SectionList<Conversion> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const conversionStatusOptions = useConversionStatusOptions();
   const [status, setStatus] = useState<ConversionStatus>();
   const query = useCampaignConversionsQuery(campaignId, status, {
@@ -44,15 +46,22 @@ export function useConversionsSection(
     ),
     emptyState: status ? (
       <EmptyState
+        isCompact
         icon="filter-variant"
         title={t('conversions.noMatches')}
         action={{ label: t('conversions.showAll'), onPress: () => setStatus(undefined) }}
       />
     ) : (
       <EmptyState
+        isCompact
         icon="cart-check"
         title={t('conversions.emptyTitle')}
         message={t('dashboard.conversions.emptyMessage')}
+        action={{
+          label: t('dashboard.connect.action'),
+          variant: 'secondary',
+          onPress: () => navigation.navigate('CampaignDashboard', { campaignId, section: 'setup' }),
+        }}
       />
     ),
   };

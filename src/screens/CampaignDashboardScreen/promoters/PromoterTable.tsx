@@ -12,6 +12,8 @@ import { sizes, spacing } from '@/themes';
 
 const COLUMNS = ['clicks', 'conversions', 'earnings'] as const;
 
+/** Above this, the three columns would not fit on one line. */
+const MAX_COLUMN_FONT_SCALE = 1.5;
 const MIN_EARNINGS_WIDTH = 80;
 const AMOUNT_CHARACTER_WIDTH = 8;
 
@@ -22,7 +24,7 @@ export function calculateEarningsWidth(amounts: readonly string[]): number {
 }
 
 function useColumnStyles(earningsWidth: number): Record<PromoterSort, ViewStyle> {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_COLUMN_FONT_SCALE);
   return {
     clicks: { minWidth: 48 * fontScale },
     conversions: { minWidth: 52 * fontScale },
@@ -59,7 +61,11 @@ export function PromoterTableHeader({
             style={[styles.headerCell, columnStyles[column]]}
           >
             {column === sort ? <Icon name="arrow-down" size={14} color="primary" /> : null}
-            <Text variant="badge" color={column === sort ? 'primary' : 'onSurfaceVariant'}>
+            <Text
+              variant="badge"
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              color={column === sort ? 'primary' : 'onSurfaceVariant'}
+            >
               {t(`dashboard.promoters.columns.${column}`)}
             </Text>
           </Touchable>
@@ -103,6 +109,7 @@ export function PromoterTableRow({ promoter, earningsWidth }: PromoterTableRowPr
           <View key={column} style={[styles.cell, columnStyles[column]]}>
             <AnimatedValue
               variant={column === 'earnings' ? 'bodyStrong' : 'body'}
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
               value={values[column]}
             />
           </View>

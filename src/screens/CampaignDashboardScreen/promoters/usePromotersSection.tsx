@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ export function usePromotersSection({
   section,
 }: SectionContext): SectionList<PromoterStats> {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const [sort, setSort] = useState<PromoterSort>('earnings');
   const query = useCampaignPromotersQuery(campaignId, sort, { enabled: section === 'promoters' });
@@ -37,9 +39,15 @@ export function usePromotersSection({
       ),
     emptyState: (
       <EmptyState
+        isCompact
         icon="account-multiple-outline"
         title={t('dashboard.promoters.emptyTitle')}
         message={t('dashboard.promoters.emptyMessage')}
+        action={{
+          label: t('editor.preview'),
+          variant: 'secondary',
+          onPress: () => navigation.navigate('CampaignDetail', { campaignId }),
+        }}
       />
     ),
   };
