@@ -77,11 +77,7 @@ export class Scenario extends ServerControls {
 
   /** Returns a typed client, which is signed out without `token`. */
   createClient(token?: string): ApiClient {
-    return createApiClient({
-      baseUrl: this.connection.baseUrl,
-      adapter: this.adapter,
-      getToken: () => token,
-    });
+    return createApiClient({ baseUrl: this.connection.baseUrl, adapter: this.adapter, token });
   }
 
   async signIn(email: string): Promise<Account> {

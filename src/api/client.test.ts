@@ -18,7 +18,7 @@ function createClient(options: Omit<ApiClientOptions, 'baseUrl'>) {
 test('sends the session token and the language', async () => {
   const adapter = createAdapter(200, {});
 
-  await createClient({ adapter, getToken: () => 'token', getLanguage: () => 'ja' }).get('/me');
+  await createClient({ adapter, token: 'token', getLanguage: () => 'ja' }).get('/me');
 
   expect(adapter.mock.lastCall?.[0].headers).toMatchObject({
     Authorization: 'Bearer token',
@@ -80,18 +80,17 @@ describe('a 401 response', () => {
 
   test('calls onUnauthorized', async () => {
     const onUnauthorized = jest.fn();
-    const client = createClient({ adapter, onUnauthorized, getToken: () => 'token' });
+    const client = createClient({ adapter, onUnauthorized, token: 'token' });
 
     await Promise.allSettled([client.get('/me')]);
 
     expect(onUnauthorized).toHaveBeenCalledTimes(1);
   });
 
-  test('is ignored when the token changed during the request', async () => {
+  test('does not call onUnauthorized while signed out', async () => {
     const onUnauthorized = jest.fn();
-    const getToken = jest.fn(() => 'new-token').mockReturnValueOnce('old-token');
 
-    await Promise.allSettled([createClient({ adapter, onUnauthorized, getToken }).get('/me')]);
+    await Promise.allSettled([createClient({ adapter, onUnauthorized }).get('/me')]);
 
     expect(onUnauthorized).not.toHaveBeenCalled();
   });

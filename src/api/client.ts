@@ -11,9 +11,10 @@ export interface ApiClientOptions {
   baseUrl: string;
   /** The transport; axios chooses the platform's own by default. */
   adapter?: AxiosRequestConfig['adapter'];
-  getToken?: () => string | null | undefined;
+  /** The session token; a client without one is signed out. */
+  token?: string;
   getLanguage?: () => string;
-  /** Called when the server answers 401 to the token that `getToken` still returns. */
+  /** Called when the server answers 401 to `token`. */
   onUnauthorized?: () => void;
 }
 
@@ -46,7 +47,7 @@ function toApiError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError 
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { baseUrl, adapter, getToken, getLanguage, onUnauthorized } = options;
+  const { baseUrl, adapter, token, getLanguage, onUnauthorized } = options;
   const http = create({ baseURL: baseUrl, adapter });
 
   async function sendRequest(
@@ -54,7 +55,6 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     template: string,
     { path, query, body }: UntypedOptions = {},
   ): Promise<unknown> {
-    const token = getToken?.();
     // Not axios's `timeout`: React Native on Android reports its expiry as a network error.
     const controller = new AbortController();
     const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
@@ -75,8 +75,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       if (!isAxiosError(error)) {
         throw error;
       }
-      // A late 401 for a previous session's token must not end the current session.
-      if (error.response?.status === 401 && token && token === getToken?.()) {
+      if (error.response?.status === 401 && token) {
         onUnauthorized?.();
       }
       throw toApiError(error);

@@ -34,7 +34,7 @@ export function ApiProvider({
     createApiClient({
       baseUrl: apiUrl,
       adapter: httpAdapter,
-      getToken: () => credentials?.token,
+      token: credentials?.token,
       getLanguage,
       onUnauthorized: () => setIsUnauthorized(true),
     }),
