@@ -9,13 +9,13 @@ import {
   type ReactElement,
 } from 'react';
 
-import { useApiClient } from '@/api/ApiClientContext';
 import type { Session, User } from '@/api/types';
 import { i18n } from '@/i18n';
 import { useServices, type Credentials } from '@/services';
 import { showToast } from '@/utils/toast';
 
 import { ApiProvider } from './ApiProvider';
+import { useRevocationQueue } from './useRevocationQueue';
 
 interface SessionContextValue {
   /** Null while signed out. */
@@ -23,10 +23,7 @@ interface SessionContextValue {
   startSession: (session: Session) => Promise<void>;
   /** Removes the token and the cached data from this device, without calling the server. */
   clearSession: () => Promise<void>;
-}
-
-interface SessionControls extends SessionContextValue {
-  /** Revokes the token, then clears the session, also when the server cannot be reached. */
+  /** Clears the session at once, and revokes its token as soon as the server can be reached. */
   signOut: () => Promise<void>;
 }
 
@@ -40,6 +37,7 @@ const SessionContext = createContext<SessionContextValue | null>(null);
 /** Renders nothing until the stored token is read, and remounts `children` when it changes. */
 export function SessionProvider({ children }: PropsWithChildren): ReactElement | null {
   const { tokenStore } = useServices();
+  const queueRevocation = useRevocationQueue();
   const [state, setState] = useState<SessionState>();
   const token = state?.credentials?.token ?? null;
 
@@ -62,8 +60,14 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
 
   const clearSession = useCallback(async () => {
     setState({ credentials: null });
-    await tokenStore.clear();
+    // A token that the keystore fails to delete is revoked, so the next launch gets a 401.
+    await tokenStore.clear().catch(() => undefined);
   }, [tokenStore]);
+
+  const signOut = useCallback(async () => {
+    if (token) await queueRevocation(token);
+    await clearSession();
+  }, [clearSession, queueRevocation, token]);
 
   const handleUnauthorized = useCallback(() => {
     showToast({ message: i18n.t('app.sessionEnded'), tone: 'primary' });
@@ -71,8 +75,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   }, [clearSession]);
 
   const value = useMemo(
-    () => ({ token, startSession, clearSession }),
-    [token, startSession, clearSession],
+    () => ({ token, startSession, clearSession, signOut }),
+    [token, startSession, clearSession, signOut],
   );
 
   if (!state) return null;
@@ -91,14 +95,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement |
   );
 }
 
-export function useSession(): SessionControls {
+export function useSession(): SessionContextValue {
   const session = use(SessionContext);
-  const client = useApiClient();
   if (!session) throw new Error('useSession must be called inside SessionProvider');
-
-  const signOut = async (): Promise<void> => {
-    await client.delete('/auth/session').catch(() => undefined);
-    await session.clearSession();
-  };
-  return { ...session, signOut };
+  return session;
 }

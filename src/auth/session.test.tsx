@@ -1,3 +1,4 @@
+import type { Account } from '@dev/scenario';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createTestServer,
@@ -8,7 +9,7 @@ import {
   waitUntilCached,
   type TestServer,
 } from '@test/app';
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { OFFLINE_CACHE_KEY } from '@/api/offlineCache';
 
@@ -30,6 +31,10 @@ async function openSettings() {
   const server = createTestServer();
   const promoter = await server.scenario.createPromoter({ displayName: 'Maya Chen' });
   return { promoter, ...(await renderApp({ server, user: promoter, route: '/settings' })) };
+}
+
+function waitUntilRevoked({ api }: Account) {
+  return waitFor(() => expect(api.get('/me')).rejects.toMatchObject({ status: 401 }));
 }
 
 describe('sign-in', () => {
@@ -69,12 +74,23 @@ describe('sign-out', () => {
 
     await signOut();
 
-    await expect(promoter.api.get('/me')).rejects.toMatchObject({ status: 401 });
+    await waitUntilRevoked(promoter);
   });
 
-  test('removes the token from the device when the server is unreachable', async () => {
+  test('revokes the token when the keystore cannot be written', async () => {
+    const { promoter, services } = await openSettings();
+    const error = new Error('encryption failed');
+    jest.spyOn(services.tokenStore, 'saveRevocationQueue').mockRejectedValue(error);
+    jest.spyOn(services.tokenStore, 'clear').mockRejectedValue(error);
+
+    await signOut();
+
+    await waitUntilRevoked(promoter);
+  });
+
+  test('ends the session on the device without waiting for the server', async () => {
     const { server, services } = await openSettings();
-    server.disconnectRoute('DELETE /auth/session');
+    server.hangRoute('DELETE /auth/session');
 
     await signOut();
 
@@ -100,11 +116,59 @@ describe('sign-out', () => {
   });
 });
 
+describe('sign-out while offline', () => {
+  async function signOutOffline() {
+    const app = await openSettings();
+    app.setOnline(false);
+    await signOut();
+    return app;
+  }
+
+  test('revokes the token when the connection returns', async () => {
+    const { promoter, setOnline } = await signOutOffline();
+
+    setOnline(true);
+
+    await waitUntilRevoked(promoter);
+  });
+
+  test('revokes the token at the next launch', async () => {
+    const { promoter, services, unmount } = await signOutOffline();
+
+    unmount();
+    await renderApp({ services });
+
+    await waitUntilRevoked(promoter);
+  });
+
+  test('retries a server error on return to the foreground', async () => {
+    const { promoter, server, setOnline, setAppState } = await signOutOffline();
+    const restoreRoute = server.failRoute('DELETE /auth/session');
+    setOnline(true);
+    await waitFor(() => expect(server.countRequests('DELETE /auth/session')).toBe(1));
+    restoreRoute();
+
+    setAppState('background');
+    setAppState('active');
+
+    await waitUntilRevoked(promoter);
+  });
+
+  test('discards a token that another device has revoked', async () => {
+    const { promoter, services, setOnline } = await signOutOffline();
+    await promoter.api.delete('/auth/sessions');
+
+    setOnline(true);
+
+    await waitFor(async () => expect(await services.tokenStore.loadRevocationQueue()).toEqual([]));
+  });
+});
+
 describe('a revoked token', () => {
   test('returns to Welcome with an explanation', async () => {
     const { promoter } = await openSettings();
 
-    await promoter.api.delete('/auth/sessions');
+    await act(() => promoter.api.delete('/auth/sessions'));
 
     expect(await screen.findByLabelText('Email address')).toBeVisible();
     expect(screen.getByText(/You’ve been signed out/)).toBeOnTheScreen();
@@ -116,7 +180,7 @@ describe('a revoked token', () => {
     const nextPromoter = await server.scenario.createPromoter();
     await renderApp({ server, user: promoter, route: '/links' });
     await waitUntilCached(campaign.title);
-    await promoter.api.delete('/auth/sessions');
+    await act(() => promoter.api.delete('/auth/sessions'));
     server.hangRoute('GET /links');
 
     await signIn(server, nextPromoter.user.email);

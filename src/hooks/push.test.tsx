@@ -1,3 +1,4 @@
+import type { Account } from '@dev/scenario';
 import { notifyUser } from '@dev/server/domain/notifications';
 import { FAKE_PUSH_TOKEN } from '@dev/services/FakePush';
 import { createTestServer, pressButton, renderApp } from '@test/app';
@@ -18,6 +19,10 @@ async function joinCampaign() {
   await pressButton('Close');
 }
 
+function waitUntilTokenIsSaved({ api }: Account) {
+  return waitFor(async () => expect((await api.get('/me')).pushToken).toBe(FAKE_PUSH_TOKEN));
+}
+
 test('permission is not requested at launch', async () => {
   const { push } = await openCampaign();
 
@@ -29,9 +34,17 @@ test('the first join requests permission and saves the token', async () => {
 
   await joinCampaign();
 
-  await waitFor(async () =>
-    expect((await promoter.api.get('/me')).pushToken).toBe(FAKE_PUSH_TOKEN),
-  );
+  await waitUntilTokenIsSaved(promoter);
+});
+
+test('the token is saved again after the server has cleared it', async () => {
+  const { promoter } = await openCampaign();
+  await joinCampaign();
+  await waitUntilTokenIsSaved(promoter);
+
+  await promoter.api.patch('/me', { body: { pushToken: null } });
+
+  await waitUntilTokenIsSaved(promoter);
 });
 
 test('a later join does not ask again after a denial', async () => {

@@ -14,6 +14,8 @@ export function usePushTokenSync(): void {
   const { permission } = usePushPermission();
   const isOnline = useIsOnline();
   const updateMe = useUpdateMeMutation();
+  // Revoking any other session of the account also clears its push token.
+  const isTokenMissing = !user.pushToken;
 
   const saveToken = useEffectEvent((pushToken: string | null) => {
     if (pushToken && pushToken !== user.pushToken) updateMe.mutate({ pushToken });
@@ -21,5 +23,5 @@ export function usePushTokenSync(): void {
 
   useEffect(() => {
     if (permission === 'granted' && isOnline) void push.register().then(saveToken);
-  }, [isOnline, permission, push]);
+  }, [isOnline, isTokenMissing, permission, push]);
 }

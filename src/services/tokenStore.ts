@@ -8,6 +8,9 @@ export interface TokenStore {
   load: () => Promise<Credentials | null>;
   save: (credentials: Credentials) => Promise<void>;
   clear: () => Promise<void>;
+  /** Resolves to the tokens of signed-out sessions that the server has not revoked yet. */
+  loadRevocationQueue: () => Promise<string[]>;
+  saveRevocationQueue: (tokens: string[]) => Promise<void>;
 }
 
 /** The part of expo-secure-store that a token store needs. */
@@ -17,12 +20,17 @@ interface SecretStorage {
   deleteItemAsync: (key: string) => Promise<void>;
 }
 
-const STORAGE_KEY = 'session';
+const SESSION_KEY = 'session';
+const REVOCATION_QUEUE_KEY = 'revocationQueue';
 
 export function createTokenStore(storage: SecretStorage): TokenStore {
   return {
-    load: async () => JSON.parse((await storage.getItemAsync(STORAGE_KEY)) ?? 'null'),
-    save: (credentials) => storage.setItemAsync(STORAGE_KEY, JSON.stringify(credentials)),
-    clear: () => storage.deleteItemAsync(STORAGE_KEY),
+    load: async () => JSON.parse((await storage.getItemAsync(SESSION_KEY)) ?? 'null'),
+    save: (credentials) => storage.setItemAsync(SESSION_KEY, JSON.stringify(credentials)),
+    clear: () => storage.deleteItemAsync(SESSION_KEY),
+    loadRevocationQueue: async () =>
+      JSON.parse((await storage.getItemAsync(REVOCATION_QUEUE_KEY)) ?? '[]'),
+    saveRevocationQueue: (tokens) =>
+      storage.setItemAsync(REVOCATION_QUEUE_KEY, JSON.stringify(tokens)),
   };
 }
