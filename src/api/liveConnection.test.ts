@@ -62,6 +62,15 @@ test('aborts a connection after the idle timeout', async () => {
   expect(read.mock.lastCall[0].signal.aborted).toBe(true);
 });
 
+test('aborts a failed connection before it opens the next', async () => {
+  const read = createPendingRead().mockRejectedValueOnce(new SyntaxError('invalid JSON'));
+  openConnection(read);
+
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(read.mock.calls.map(([{ signal }]) => signal.aborted)).toEqual([true, false]);
+});
+
 test('keeps a connection that sends keep-alive comments', async () => {
   const read = createPendingRead();
   openConnection(read);

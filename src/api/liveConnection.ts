@@ -66,6 +66,8 @@ export function openLiveConnection({
       .catch(() => undefined);
     if (isClosed) return;
 
+    // The response is still open if `onEvent` threw.
+    controller.abort();
     onDisconnect(status);
     restartTimer(readStream, calculateRetryDelay(retryCount));
     retryCount += 1;

@@ -7,6 +7,10 @@ jest.mock('react-native-passkeys', () => ({ get: jest.fn() }));
 test.each([
   ['iOS', { code: 'ERR_USER_CANCELLED' }],
   ['Android', { code: 'Passkey Get', message: 'UserCancelled' }],
+  [
+    'an Android provider',
+    { code: 'Passkey Get', message: 'DomError: NotAllowedError - Cancelled' },
+  ],
 ])('resolves to null for the cancellation error of %s', async (_, errorFields) => {
   jest.mocked(get).mockRejectedValue(Object.assign(new Error(), errorFields));
 

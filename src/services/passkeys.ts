@@ -13,7 +13,11 @@ export interface Passkeys {
 
 /** The library has no common error type: iOS sets `code`, Android `message`, WebAuthn `name`. */
 function isCancellation({ code, message, name }: Error & { code?: unknown }): boolean {
-  return code === 'ERR_USER_CANCELLED' || message === 'UserCancelled' || name === 'NotAllowedError';
+  return (
+    code === 'ERR_USER_CANCELLED' ||
+    /^(UserCancelled|DomError: NotAllowedError)/.test(message) ||
+    name === 'NotAllowedError'
+  );
 }
 
 async function completeCeremony(

@@ -26,3 +26,5 @@ jest.mock('expo-camera', () => {
   return { CameraView: 'CameraView', useCameraPermissions: jest.fn(() => permissionState) };
 });
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// jest-expo's mock lacks the native function behind `performAndroidHapticsAsync`.
+jest.mock('expo-haptics');
