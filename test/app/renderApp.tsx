@@ -36,8 +36,6 @@ export async function renderApp({
     return { remove: () => appStateListeners.delete(listener) };
   });
 
-  // The whole app also updates by itself, from responses and timers that no act() call can cover.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   const { unmount } = render(<App services={services} />);
   await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled(), { interval: 5 });
 

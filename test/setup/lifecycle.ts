@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+// The main entry would register its cleanup hook before the one below.
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 // A passing wait ends as soon as its condition holds, so the timeout only has to outlast a busy CPU.
 configure({ asyncUtilTimeout: 15_000 });
@@ -10,6 +11,8 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  // The library's own cleanup first yields to the event loop, where timers fire outside act().
+  await cleanupAsync();
   // The offline cache's throttle outlives the app, and would wait forever for a discarded timer.
   if ('clock' in setTimeout) await jest.runOnlyPendingTimersAsync();
   jest.useRealTimers();
