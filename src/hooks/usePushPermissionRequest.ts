@@ -16,5 +16,6 @@ export function usePushPermissionRequest(): () => void {
     await AsyncStorage.setItem(STORAGE_KEY, 'true');
     await requestPermission();
   }
-  return () => void requestPermissionOnce();
+  // After a storage error there is no prompt, and Settings still offers it.
+  return () => void requestPermissionOnce().catch(() => undefined);
 }
