@@ -60,6 +60,16 @@ errors.brand_required:
   ja: '先にブランド情報を登録してください。'
   zh-Hans: '请先填写品牌信息。'
 
+mail.footer:
+  en: 'Vouchmint sent this automatic message to %{email}.'
+  es: 'Vouchmint envió este mensaje automático a %{email}.'
+  fr: 'Vouchmint a envoyé ce message automatique à %{email}.'
+  de: 'Vouchmint hat diese automatische Nachricht an %{email} gesendet.'
+  pt-BR: 'O Vouchmint enviou esta mensagem automática para %{email}.'
+  it: 'Vouchmint ha inviato questo messaggio automatico a %{email}.'
+  ja: 'このメールはVouchmintから %{email} 宛てに自動送信されました。'
+  zh-Hans: '此邮件由 Vouchmint 自动发送至 %{email}。'
+
 mail.sign_in.subject:
   en: '%{code} is your Vouchmint sign-in code'
   es: '%{code} es tu código de acceso a Vouchmint'
@@ -115,7 +125,7 @@ mail.payout_email.title:
   es: 'Confirma tu nuevo correo de cobro'
   fr: 'Confirmez votre nouvel e-mail de versement'
   de: 'Bestätige deine neue Auszahlungs-E-Mail'
-  pt-BR: 'Confirme seu novo e-mail de recebimento'
+  pt-BR: 'Confirme o e-mail de recebimento'
   it: 'Conferma la nuova email di accredito'
   ja: '受取用メールアドレスの変更確認'
   zh-Hans: '确认新的收款邮箱'
