@@ -8,6 +8,7 @@ import { SessionProvider } from '@/auth';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
 import { VersionGate } from '@/components/VersionGate';
+import { useBrowserDismissal } from '@/hooks/useBrowserDismissal';
 import { useDeviceStateListeners } from '@/hooks/useDeviceStateListeners';
 import { useSystemAppearanceSync } from '@/hooks/useSystemAppearanceSync';
 import { LanguageProvider } from '@/i18n';
@@ -21,6 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ services }: { services: Services }): ReactElement {
   const areFontsLoaded = useAppFonts();
   useDeviceStateListeners(services.connectivity);
+  useBrowserDismissal();
 
   return (
     <GestureHandlerRootView>

@@ -80,6 +80,16 @@ pages.offer.about:
   ja: 'このオファーについて'
   zh-Hans: '活动介绍'
 
+pages.offer.website:
+  en: 'Visit the website'
+  es: 'Visitar el sitio web'
+  fr: 'Visiter le site web'
+  de: 'Website besuchen'
+  pt-BR: 'Visitar o site'
+  it: 'Visita il sito web'
+  ja: 'ウェブサイトを見る'
+  zh-Hans: '访问网站'
+
 pages.offer_inactive.title:
   en: 'This offer isn’t available right now'
   es: 'Esta oferta no está disponible ahora'

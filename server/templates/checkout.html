@@ -1,4 +1,5 @@
 {% extends "base.html" %}
+{% import "illustration.html" as illustration %}
 
 {% block title %}{{ language.translate("pages.checkout.title") }}{% endblock %}
 
@@ -9,35 +10,49 @@
 
 {% block content %}
 {% if funding.status == FundingStatus::Created %}
-<h2>{{ language.translate("pages.checkout.account_heading") }}</h2>
-<div class="card">
-  <p class="multiline" translate="no">{{ config.bank_transfer_instructions }}</p>
-</div>
-<h2>{{ language.translate("pages.checkout.reference_heading") }}</h2>
-<section class="voucher">
-  <p class="code" translate="no">{{ funding.provider_ref }}</p>
-  <p class="caption">{{ language.translate("pages.checkout.reference_hint") }}</p>
+<section class="step">
+  <h2>{{ language.translate("pages.checkout.account_heading") }}</h2>
+  <p class="card multiline" translate="no">{{ config.bank_transfer_instructions }}</p>
 </section>
-<h2>{{ language.translate("pages.checkout.next_heading") }}</h2>
-<p>{{ language.translate("pages.checkout.next_message") }}</p>
-{% else %}
-{% if funding.status == FundingStatus::Completed %}
-<h2>{{ language.translate("pages.checkout.completed_heading") }}</h2>
-<p>{{ language.translate("pages.checkout.completed_message") }}</p>
-{% else %}
-<h2>{{ language.translate("pages.checkout.failed_heading") }}</h2>
-<p>{{ language.translate("pages.checkout.failed_message") }}</p>
-{% endif %}
-<dl class="details">
-  <div>
-    <dt>{{ language.translate("pages.checkout.reference") }}</dt>
-    <dd translate="no">{{ funding.provider_ref }}</dd>
+<section class="step">
+  <h2>{{ language.translate("pages.checkout.reference_heading") }}</h2>
+  <div class="voucher">
+    <p id="reference" class="code" translate="no">{{ funding.provider_ref }}</p>
+    <p class="caption">{{ language.translate("pages.checkout.reference_hint") }}</p>
+    <button id="copy-reference" class="button" type="button" aria-live="polite" hidden
+            data-copied-label="{{ language.translate("pages.checkout.copied") }}">
+      {{- language.translate("pages.checkout.copy") -}}
+    </button>
+    <script type="module">{{ crate::pages::COPY_SCRIPT|safe }}</script>
   </div>
+</section>
+<section class="step">
+  <h2>{{ language.translate("pages.checkout.next_heading") }}</h2>
+  <p class="description">{{ language.translate("pages.checkout.next_message") }}</p>
+</section>
+{% else %}
+<section class="message">
+  {% if funding.status == FundingStatus::Completed %}
+  {% call illustration::render("success") %}{% include "icons/bank_check.svg" %}{% endcall %}
+  <h2>{{ language.translate("pages.checkout.completed_heading") }}</h2>
+  <p>{{ language.translate("pages.checkout.completed_message") }}</p>
+  {% else %}
+  {% call illustration::render("error") %}{% include "icons/bank_remove.svg" %}{% endcall %}
+  <h2>{{ language.translate("pages.checkout.failed_heading") }}</h2>
+  <p>{{ language.translate("pages.checkout.failed_message") }}</p>
+  {% endif %}
+</section>
+<dl class="card">
+  <dt>{{ language.translate("pages.checkout.reference") }}</dt>
+  <dd translate="no">{{ funding.provider_ref }}</dd>
 </dl>
 {% endif %}
-{% if let Some(support_email) = config.support_email %}
-<a class="button secondary" href="mailto:{{ support_email }}?subject={{ funding.provider_ref|urlencode }}">
-  {{ language.translate("pages.checkout.support") }}
-</a>
-{% endif %}
+<div class="actions">
+  {% include "app_link.html" %}
+  {% if let Some(support_email) = config.support_email %}
+  <a class="button secondary" href="mailto:{{ support_email }}?subject={{ funding.provider_ref|urlencode }}">
+    {{ language.translate("pages.checkout.support") }}
+  </a>
+  {% endif %}
+</div>
 {% endblock %}

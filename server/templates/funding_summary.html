@@ -1,4 +1,6 @@
-<p class="figure">{{ crate::pages::format_money(funding.get_amount(), *funding.currency, *language) }}</p>
+{% let amount = crate::pages::format_money(funding.get_amount(), *funding.currency, *language) %}
+{% let character_count = amount.chars().count() %}
+<p class="figure{% if character_count > 19 %} longest{% else if character_count > 12 %} long{% endif %}">{{ amount }}</p>
 {% match funding.status %}
 {% when FundingStatus::Created %}
 <span class="badge warning">{{ language.translate("pages.checkout.statuses.created") }}</span>

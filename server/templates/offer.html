@@ -1,11 +1,16 @@
 {% extends "base.html" %}
+{% import "illustration.html" as illustration %}
 
 {% block title %}{{ campaign.title }}{% endblock %}
 
 {% block metadata %}
+<meta name="twitter:card" content="summary">
+<meta property="og:type" content="website">
 <meta property="og:site_name" content="{{ brand.name }}">
 <meta property="og:title" content="{{ campaign.title }}">
+{% if !campaign.description.is_empty() %}
 <meta property="og:description" content="{{ campaign.description|truncate(200) }}">
+{% endif %}
 {% if let Some(logo_url) = brand.logo_url %}
 <meta property="og:image" content="{{ logo_url }}">
 {% endif %}
@@ -20,7 +25,7 @@
   {% endif %}
   {{ brand.name }}
 </p>
-<h1>{{ campaign.title }}</h1>
+<h1{% if campaign.title.chars().count() > 40 %} class="long"{% endif %}>{{ campaign.title }}</h1>
 {% endblock %}
 
 {% block content %}
@@ -35,14 +40,21 @@
   <p class="caption">{{ language.translate("pages.offer.hint") }}</p>
 </section>
 {% if !campaign.description.is_empty() %}
-<h2>{{ language.translate("pages.offer.about") }}</h2>
-<p class="multiline">{{ campaign.description }}</p>
+<section>
+  <h2>{{ language.translate("pages.offer.about") }}</h2>
+  <p class="description multiline">{{ campaign.description }}</p>
+</section>
 {% endif %}
 {% else %}
 <section class="message">
-  {% include "notice_icon.html" %}
+  {% call illustration::render("warning") %}{% include "icons/storefront.svg" %}{% endcall %}
   <h2>{{ language.translate("pages.offer_inactive.title") }}</h2>
   <p>{{ language.translate("pages.offer_inactive.message") }}</p>
 </section>
+{% endif %}
+{% if let Some(website) = brand.website %}
+<div class="actions">
+  <a class="button secondary" href="{{ website }}" rel="nofollow ugc">{{ language.translate("pages.offer.website") }}</a>
+</div>
 {% endif %}
 {% endblock %}

@@ -1,4 +1,5 @@
 {% extends "../../templates/base.html" %}
+{% import "../../templates/illustration.html" as illustration %}
 
 {% block title %}Test checkout{% endblock %}
 
@@ -8,15 +9,18 @@
 {% endblock %}
 
 {% block content %}
-{% if funding.status == FundingStatus::Created %}
-<h2>Choose the result</h2>
-<p>No real money moves.</p>
+{% let is_open = funding.status == FundingStatus::Created %}
+<section class="message">
+  {% call illustration::render("primary") %}{% include "../../templates/icons/bank.svg" %}{% endcall %}
+  <h2>{% if is_open %}Choose the result{% else %}Result recorded{% endif %}</h2>
+  <p>No real money moves.</p>
+</section>
+{% if is_open %}
 <form class="actions" method="post">
   <button class="button" formaction="/dev/checkout/{{ funding.id }}/complete">Complete</button>
   <button class="button secondary" formaction="/dev/checkout/{{ funding.id }}/fail">Fail</button>
 </form>
 {% else %}
-<h2>Result recorded</h2>
-<p>Close this page to go back to the app.</p>
+{% include "../../templates/app_link.html" %}
 {% endif %}
 {% endblock %}

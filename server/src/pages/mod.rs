@@ -5,4 +5,4 @@ mod money_format;
 mod render;
 
 pub use money_format::format_money;
-pub use render::{STYLESHEET, render_message_page, render_page};
+pub use render::{COPY_SCRIPT, STYLESHEET, render_message_page, render_page};

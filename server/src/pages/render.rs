@@ -13,19 +13,24 @@ use crate::i18n::Language;
 /// `base.html` inlines it, so a page renders from its first response.
 pub const STYLESHEET: &str = include_str!("../../templates/base.css");
 
-/// Allows no script, no style other than `STYLESHEET`, and nothing from another origin.
+pub const COPY_SCRIPT: &str = include_str!("../../templates/copy_reference.js");
+
+/// Allows no style but `STYLESHEET`, no script but `COPY_SCRIPT`, and nothing from another origin.
 static CONTENT_SECURITY_POLICY: LazyLock<String> = LazyLock::new(|| {
     let stylesheet_hash = BASE64_STANDARD.encode(Sha256::digest(STYLESHEET));
+    let script_hash = BASE64_STANDARD.encode(Sha256::digest(COPY_SCRIPT));
     format!(
-        "default-src 'none'; style-src 'sha256-{stylesheet_hash}'; font-src 'self'; \
-         img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'sha256-{stylesheet_hash}'; \
+         script-src 'sha256-{script_hash}'; font-src 'self'; img-src 'self' data:; \
+         form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
     )
 });
 
 #[derive(Template)]
 #[template(path = "message.html")]
-struct MessagePage {
+struct MessagePage<'a> {
     language: Language,
+    key: &'a str,
     title: String,
     message: String,
 }
@@ -45,10 +50,12 @@ pub fn render_page(page: &impl Template) -> ApiResult<Response> {
     Ok((headers, Html(html)).into_response())
 }
 
-/// Renders the texts `KEY.title` and `KEY.message` from `locales/`.
+/// Renders the texts `KEY.title` and `KEY.message` from `locales/`, with the icon and the action
+/// that `message.html` has for `key`.
 pub fn render_message_page(status: StatusCode, language: Language, key: &str) -> Response {
     let page = MessagePage {
         language,
+        key,
         title: language.translate(&format!("{key}.title")),
         message: language.translate(&format!("{key}.message")),
     };

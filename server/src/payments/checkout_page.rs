@@ -10,8 +10,8 @@ use uuid::Uuid;
 
 use crate::config::Config;
 use crate::entities::funding::{self, FundingStatus};
-use crate::error::ApiResult;
-use crate::fundings::service::find_funding;
+use crate::error::{ApiError, ApiResult};
+use crate::fundings::service::get_funding;
 use crate::http::Path;
 use crate::i18n::Language;
 use crate::pages::{render_message_page, render_page};
@@ -41,21 +41,32 @@ async fn show_checkout_page(
     State(state): State<AppState>,
     language: Language,
     path: ApiResult<Path<Uuid>>,
+) -> Response {
+    let result = match path {
+        Ok(Path(funding_id)) => render_checkout_page(&state, funding_id, language).await,
+        Err(_) => Err(ApiError::not_found()),
+    };
+    result.unwrap_or_else(|error| render_error_page(&error, language))
+}
+
+async fn render_checkout_page(
+    state: &AppState,
+    funding_id: Uuid,
+    language: Language,
 ) -> ApiResult<Response> {
-    let funding = match path {
-        Ok(Path(funding_id)) => find_funding(&state.db, funding_id).await?,
-        Err(_) => None,
-    };
-    let Some(funding) = funding else {
-        return Ok(render_message_page(
-            StatusCode::NOT_FOUND,
-            language,
-            "pages.checkout_not_found",
-        ));
-    };
+    let funding = get_funding(&state.db, funding_id).await?;
     render_page(&CheckoutPage {
         language,
         config: &state.config,
         funding,
     })
+}
+
+fn render_error_page(error: &ApiError, language: Language) -> Response {
+    let status = error.status();
+    if status == StatusCode::NOT_FOUND {
+        return render_message_page(status, language, "pages.checkout_not_found");
+    }
+    tracing::error!(code = error.code(), %error, "checkout page failed");
+    render_message_page(status, language, "pages.link_unavailable")
 }

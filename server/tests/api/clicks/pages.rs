@@ -29,6 +29,17 @@ async fn unknown_or_malformed_code_gets_a_404_page() {
                 .contains("<h1>We can’t find this link</h1>")
         );
     }
+}
+
+#[tokio::test]
+async fn unknown_code_stores_no_click() {
+    let app = TestApp::start().await;
+
+    app.create_client()
+        .get(UNKNOWN_LINK_PATH)
+        .await
+        .assert_status(404);
+
     assert_eq!(count_stored_clicks(&app).await, 0);
 }
 
@@ -49,7 +60,7 @@ async fn page_is_in_the_language_of_the_visitor() {
 }
 
 #[tokio::test]
-async fn content_security_policy_allows_only_the_inline_stylesheet() {
+async fn content_security_policy_allows_no_style_but_the_inline_stylesheet() {
     let app = TestApp::start().await;
 
     let response = app.create_client().get(UNKNOWN_LINK_PATH).await;
@@ -141,4 +152,20 @@ async fn offer_page_of_a_paused_campaign_shows_no_code() {
 
     assert!(html.contains("This offer isn’t available right now"));
     assert!(!html.contains(&link.code));
+}
+
+#[tokio::test]
+async fn offer_page_of_a_paused_campaign_links_to_the_website_of_the_brand() {
+    let app = TestApp::start().await;
+    let campaign = CampaignBuilder::new().with_offer_page().publish(&app).await;
+    let link = app.create_link(&campaign).await;
+    campaign.change_status("pause").await.assert_status(200);
+    let brand = campaign.owner.get("/me/brand").await.json();
+
+    let html = app.open_link(&link, "").await.text();
+
+    assert_eq!(
+        find_between(&html, r#"<a class="button secondary" href=""#, "\""),
+        [brand["website"].as_str().unwrap()]
+    );
 }

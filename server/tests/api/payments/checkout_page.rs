@@ -1,5 +1,8 @@
+use base64::Engine;
+use base64::prelude::BASE64_STANDARD;
 use rust_decimal::dec;
 use serde_json::json;
+use sha2::{Digest, Sha256};
 use test_support::TestApp;
 use uuid::Uuid;
 use vouchmint::fundings::settlement::{complete_funding, fail_funding};
@@ -121,4 +124,40 @@ async fn unknown_or_truncated_id_gets_a_404_page() {
                 .contains("<h1>We couldn’t find this payment")
         );
     }
+}
+
+#[tokio::test]
+async fn database_outage_gets_a_page_with_a_reload_button() {
+    let app = start_with_manual_provider().await;
+    let path = format!("/checkout/{}", create_funding(&app).await);
+    app.database.refuse_connections().await;
+
+    let response = app.create_client().get(&path).await;
+
+    let html = response.assert_status(503).text();
+    assert!(html.contains(r#"href="">Reload the page</a>"#));
+}
+
+#[tokio::test]
+async fn page_links_back_to_the_app() {
+    let app = start_with_manual_provider().await;
+
+    let html = fetch_page(&app, create_funding(&app).await, "en").await;
+
+    assert!(html.contains(r#"href="vouchmint://">Back to the app</a>"#));
+}
+
+#[tokio::test]
+async fn content_security_policy_allows_no_script_but_that_of_the_copy_button() {
+    let app = start_with_manual_provider().await;
+    let path = format!("/checkout/{}", create_funding(&app).await);
+
+    let response = app.create_client().get(&path).await;
+
+    let html = response.text();
+    let (_, rest) = html.split_once(r#"<script type="module">"#).unwrap();
+    let (script, _) = rest.split_once("</script>").unwrap();
+    let script_hash = BASE64_STANDARD.encode(Sha256::digest(script));
+    let policy = response.get_header("content-security-policy");
+    assert!(policy.contains(&format!("script-src 'sha256-{script_hash}';")));
 }
