@@ -22,7 +22,7 @@ const QUEUED_WORK_SQL = `
   UNION ALL (SELECT FROM conversions WHERE state = 'pending' AND approvable_at <= now() ORDER BY approvable_at LIMIT 1)
   LIMIT 1`;
 
-/** Instances of the production binary on one database, for the benchmark and the fault tests. */
+/** Instances of the production binary on one database, with a mailbox and a logo store. */
 export class Deployment {
   readonly mailbox = new Mailbox();
   private readonly instances: Instance[] = [];
@@ -53,16 +53,16 @@ export class Deployment {
     };
   }
 
-  async start(): Promise<Instance> {
+  async start(variables?: Record<string, string>, port?: number): Promise<Instance> {
     this.env.SMTP_URL = await this.mailbox.start();
-    return this.addInstance();
+    return this.addInstance(variables, port);
   }
 
-  async addInstance(variables: Record<string, string> = {}): Promise<Instance> {
+  async addInstance(variables?: Record<string, string>, port?: number): Promise<Instance> {
     const instance = new Instance(
       this.binaryPath,
       { ...this.env, ...variables },
-      await probePort(0),
+      port ?? (await probePort(0)),
     );
     this.instances.push(instance);
     await instance.start();

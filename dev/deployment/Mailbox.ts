@@ -6,15 +6,15 @@ import { SMTPServer } from 'smtp-server';
 
 import { LOOPBACK_HOST } from '../scripts/settings';
 
-/** A loopback SMTP server that keeps each recipient's last sign-in code. */
+/** A loopback SMTP server that keeps each recipient's last message. */
 export class Mailbox {
-  private readonly codesByEmail = new Map<string, string | undefined>();
+  private readonly messagesByEmail = new Map<string, string>();
   private readonly smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onData: async (stream, { envelope }, callback) => {
-      const code = /^Subject: .*?(\d{6})/m.exec(await text(stream))?.[1];
-      for (const { address } of envelope.rcptTo) this.codesByEmail.set(address, code);
+      const message = await text(stream);
+      for (const { address } of envelope.rcptTo) this.messagesByEmail.set(address, message);
       callback();
     },
   });
@@ -28,9 +28,16 @@ export class Mailbox {
     return `smtp://${LOOPBACK_HOST}:${(listener.address() as AddressInfo).port}`;
   }
 
+  /** Returns the MIME source of the last message to `email`. */
+  getMessage(email: string): string {
+    const message = this.messagesByEmail.get(email);
+    if (!message) throw new Error(`no message was sent to ${email}`);
+    return message;
+  }
+
   getCode(email: string): string {
-    const code = this.codesByEmail.get(email);
-    if (!code) throw new Error(`no code was mailed to ${email}`);
+    const code = /^Subject: .*?(\d{6})/m.exec(this.getMessage(email))?.[1];
+    if (!code) throw new Error(`the last message to ${email} has no code in its subject`);
     return code;
   }
 

@@ -1,7 +1,7 @@
-import type { Brand } from '@/api/types';
-import { DEFAULT_CURRENCY } from '@/constants/currencies';
+import type { Brand, Funding } from '@/api/types';
 
 import { Scenario, type Account } from '../scenario';
+import type { FundingResult } from '../scenario/ServerControls';
 import type { Deployment } from './Deployment';
 import type { Instance } from './Instance';
 
@@ -23,12 +23,8 @@ export class ProductionScenario extends Scenario {
     return owner.api.get('/me/brand');
   }
 
-  override async fundBrand(
-    owner: Account,
-    amount: string,
-    currency = DEFAULT_CURRENCY,
-  ): Promise<void> {
-    const funding = await owner.api.post('/fundings', { body: { amount, currency } });
-    await this.deployment.runCommand('funding', 'complete', funding.id, '--amount', amount);
+  override async settleFunding({ id, amount }: Funding, result: FundingResult): Promise<void> {
+    const options = result === 'complete' ? ['--amount', amount] : [];
+    await this.deployment.runCommand('funding', result, id, ...options);
   }
 }

@@ -5,6 +5,8 @@ import type { Fetch } from './fetchAdapter';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+export type FundingResult = 'complete' | 'fail';
+
 export interface ServerConnection {
   baseUrl: string;
   fetch: Fetch;
@@ -51,7 +53,7 @@ export class ServerControls {
     await this.sendControl('PUT', '/dev/payouts', { mode });
   }
 
-  async settleFunding(funding: Pick<Funding, 'id'>, result: 'complete' | 'fail'): Promise<void> {
+  async settleFunding(funding: Funding, result: FundingResult): Promise<void> {
     await this.sendControl('POST', `/dev/checkout/${funding.id}/${result}`);
   }
 
