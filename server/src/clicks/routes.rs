@@ -2,7 +2,7 @@
 //! errors are pages.
 
 use axum::extract::{Request, State};
-use axum::http::header::{CACHE_CONTROL, LOCATION, RETRY_AFTER};
+use axum::http::header::{CACHE_CONTROL, LOCATION};
 use axum::http::{HeaderMap, HeaderValue, StatusCode};
 use axum::response::{IntoResponse, Response};
 use axum::routing::get;
@@ -13,13 +13,10 @@ use super::offer_page::render_offer_page;
 use super::visit::Visit;
 use crate::entities::channel::Channel;
 use crate::error::{ApiError, ApiResult};
-use crate::http::Path;
+use crate::http::{Path, render_error_page};
 use crate::i18n::Language;
 use crate::links::code::parse_link_code;
-use crate::pages::render_message_page;
 use crate::state::AppState;
-
-const RETRY_AFTER_SECONDS: &str = "1";
 
 pub fn router() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
@@ -55,7 +52,10 @@ async fn open_link(
         Ok(Path(code)) => record_visit(&state, &code, visit, &headers).await,
         Err(error) => Err(error),
     };
-    result.unwrap_or_else(|error| render_error_page(&error, Language::from_headers(&headers)))
+    result.unwrap_or_else(|error| {
+        let language = Language::from_headers(&headers);
+        render_error_page(&error, language, "pages.link_not_found")
+    })
 }
 
 async fn record_visit(
@@ -98,14 +98,4 @@ async fn record_visit(
         (CACHE_CONTROL, HeaderValue::from_static("no-store")),
     ];
     Ok((StatusCode::FOUND, headers).into_response())
-}
-
-fn render_error_page(error: &ApiError, language: Language) -> Response {
-    let status = error.status();
-    if status == StatusCode::NOT_FOUND {
-        return render_message_page(status, language, "pages.link_not_found");
-    }
-    tracing::error!(code = error.code(), %error, "redirect failed");
-    let page = render_message_page(status, language, "pages.link_unavailable");
-    ([(RETRY_AFTER, RETRY_AFTER_SECONDS)], page).into_response()
 }

@@ -9,9 +9,8 @@ use super::dto::{CreateStatementRequest, StatementResponse};
 use super::service;
 use crate::auth::CurrentUser;
 use crate::error::ApiResult;
-use crate::http::{Json, Path};
+use crate::http::{Json, Path, render_error_page};
 use crate::i18n::Language;
-use crate::pages::render_message_page;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
@@ -50,13 +49,10 @@ async fn download_statement(
     State(state): State<AppState>,
     language: Language,
     Path(token): Path<String>,
-) -> ApiResult<Response> {
-    let Some(file) = service::open_statement(&state, &token).await? else {
-        return Ok(render_message_page(
-            StatusCode::NOT_FOUND,
-            language,
-            "pages.statement_expired",
-        ));
+) -> Response {
+    let file = match service::open_statement(&state, &token).await {
+        Ok(file) => file,
+        Err(error) => return render_error_page(&error, language, "pages.statement_expired"),
     };
     let headers = [
         (header::CONTENT_TYPE, "text/csv; charset=utf-8"),
@@ -65,5 +61,5 @@ async fn download_statement(
             &format!("attachment; filename=\"{}\"", file.name),
         ),
     ];
-    Ok((headers, Body::from_stream(file.content)).into_response())
+    (headers, Body::from_stream(file.content)).into_response()
 }

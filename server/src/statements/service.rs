@@ -47,14 +47,13 @@ pub async fn create_download_url(
     })
 }
 
-/// Returns `None` for a token that is invalid, expired or revoked.
-pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<Option<StatementFile>> {
+/// A token that is invalid, expired or revoked is 404.
+pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<StatementFile> {
     let now = state.clock.now();
-    let Some(download) = Download::from_token(token, &state.config.secret_key) else {
-        return Ok(None);
-    };
+    let download =
+        Download::from_token(token, &state.config.secret_key).ok_or_else(ApiError::not_found)?;
     if now >= download.expires_at || sessions::is_revoked(state, download.session_id).await? {
-        return Ok(None);
+        return Err(ApiError::not_found());
     }
 
     let locale = download.locale;
@@ -83,7 +82,7 @@ pub async fn open_statement(state: &AppState, token: &str) -> ApiResult<Option<S
         }
     };
     let name = format!("vouchmint-{subject}-{}.csv", now.date_naive());
-    Ok(Some(StatementFile { name, content }))
+    Ok(StatementFile { name, content })
 }
 
 async fn authorize_scope(

@@ -211,6 +211,19 @@ async fn statement_of_several_pages_has_each_row_once() {
 }
 
 #[tokio::test]
+async fn database_outage_gets_a_page_instead_of_json() {
+    let app = TestApp::start().await;
+    let promoter = app.create_promoter().await;
+    let url = create_url(&promoter, json!({ "kind": "withdrawals" })).await;
+    app.database.refuse_connections().await;
+
+    let response = app.create_client().get(&url).await;
+
+    let html = response.assert_status(503).text();
+    assert!(html.contains("Reload the page</a>"), "{html}");
+}
+
+#[tokio::test]
 async fn failure_after_the_headings_aborts_the_download() {
     let (app, referral) = start_with_sale().await;
     let url = create_url(
