@@ -92,3 +92,12 @@ test('signing out ends the stream', async ({ scenario }) => {
 
   expect(await closed).toEqual([{ status: 'fulfilled', value: 200 }]);
 });
+
+test('signing out reaches the stream of another device', async ({ scenario }) => {
+  const phone = await scenario.signIn('maya@example.com');
+  const { topics } = await openStream(scenario, await scenario.signIn(phone.user.email));
+
+  await phone.api.delete('/auth/session');
+
+  await expect.poll(() => topics).toContain('account');
+});

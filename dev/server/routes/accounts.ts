@@ -69,6 +69,7 @@ export function revokeSessions(state: State, user: User, token?: string): void {
   for (const stream of state.streams) {
     if (!state.sessions.some((session) => session.token === stream.token)) stream.close();
   }
+  publishTopics(state, user.id, ['account']);
 }
 
 export const accountHandlers: Handlers = {
