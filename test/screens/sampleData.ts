@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '@dev/demo/logins';
 import type { Account, Scenario } from '@dev/scenario';
 
 import { SoftwareAuthenticator } from '../contract/SoftwareAuthenticator';
+import { createLapsedAccounts } from './lapsedAccounts';
 
 export const ACCOUNT_NAMES = [
   'promoter',
@@ -61,14 +62,11 @@ export async function completeSampleData(scenario: Scenario, publicUrl: string) 
     roles: ['promoter', 'brand'],
     hasPlan: false,
   });
-  // A plan lasts 30 days, and its grace period 7 more.
-  await scenario.advanceClock(-40);
-  const expired = await scenario.createBrandOwner(ownerDetails);
-  const expiredCampaign = await scenario.publishCampaign(expired, { title: draft.title });
-  await scenario.advanceClock(8);
-  const grace = await scenario.createBrandOwner(ownerDetails);
-  await scenario.setClock(null);
-  await scenario.runJobs();
+  const { grace, expired, expiredCampaign } = await createLapsedAccounts(
+    scenario,
+    ownerDetails,
+    draft.title,
+  );
   await brand.api.post('/campaigns/{id}/secret', {
     path: { id: campaign.id },
     body: { revokePrevious: false },

@@ -3,9 +3,7 @@
 import { seedDemoData } from '@dev/demo';
 import { Scenario } from '@dev/scenario';
 import { startFakeServer } from '@dev/scripts/fakeServer';
-import { expect, type Page, type ViewportSize } from '@playwright/test';
-
-import type { Language } from '@/i18n/languages';
+import { expect, type Page } from '@playwright/test';
 
 import { test } from '../playwright/browserFixtures';
 import { hasState, listScreens, type Screen } from './catalogue';
@@ -13,45 +11,9 @@ import { LAUNCHES, restartApp, type Launch, type ScreenState } from './launches'
 import { seedLongContent } from './longContent';
 import { openScreen, waitUntilIdle, waitUntilLoaded } from './navigation';
 import { ACCOUNT_NAMES, completeSampleData, createEmptyData, type SampleData } from './sampleData';
+import { SCREEN_FILTER, VARIANTS, type Variant } from './variants';
 
-interface Variant {
-  title: string;
-  language: Language;
-  viewport: ViewportSize;
-  /** The heights of the status bar and the home bar. */
-  insets: { top: number; bottom: number };
-  colorSchemes: ('light' | 'dark')[];
-  seedData: (scenario: Scenario) => Promise<void>;
-}
-
-const SCREEN_FILTER = new RegExp(process.env.SCREENS ?? '');
 const SCROLL_FRACTION = 0.7;
-const SMALL_PHONE = { viewport: { width: 320, height: 640 }, insets: { top: 24, bottom: 0 } };
-
-const VARIANTS: Variant[] = [
-  {
-    title: 'English',
-    language: 'en',
-    viewport: { width: 390, height: 844 },
-    insets: { top: 47, bottom: 34 },
-    colorSchemes: ['light', 'dark'],
-    seedData: seedDemoData,
-  },
-  {
-    title: 'German',
-    language: 'de',
-    ...SMALL_PHONE,
-    colorSchemes: ['light'],
-    seedData: (scenario) => seedLongContent(scenario, 'de'),
-  },
-  {
-    title: 'Japanese',
-    language: 'ja',
-    ...SMALL_PHONE,
-    colorSchemes: ['light'],
-    seedData: (scenario) => seedLongContent(scenario, 'ja'),
-  },
-];
 
 function isSelected(screen: Screen, state: ScreenState | undefined) {
   return state && hasState(screen, state) && SCREEN_FILTER.test(`${screen.name}.${state}`);
@@ -122,7 +84,9 @@ for (const variant of VARIANTS) {
       const session = await page.context().newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: variant.insets });
       await captureLaunch(page, variant, { state: 'empty' }, await createEmptyData(scenario));
-      await variant.seedData(scenario);
+      await (variant.language === 'en'
+        ? seedDemoData(scenario)
+        : seedLongContent(scenario, variant.language));
       const data = await completeSampleData(scenario, serverAddress.publicUrl);
       for (const launch of LAUNCHES) await captureLaunch(page, variant, launch, data);
     });
