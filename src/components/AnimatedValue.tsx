@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedStyle,
@@ -32,10 +33,14 @@ export function AnimatedValue({ value, ...textProps }: AnimatedValueProps): Reac
   }));
 
   return (
-    <Animated.View style={animatedStyle}>
+    <Animated.View style={[styles.container, animatedStyle]}>
       <Text numberOfLines={1} adjustsFontSizeToFit {...textProps}>
         {value}
       </Text>
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { maxWidth: '100%' },
+});

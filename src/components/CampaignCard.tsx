@@ -56,7 +56,9 @@ export function CampaignCard({ campaign, onPress, children }: CampaignCardProps)
           />
         </View>
         <View style={isStacked ? styles.commissionLine : styles.commissionColumn}>
-          <Text variant="figureSmall">{value}</Text>
+          <Text variant="figureSmall" numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </Text>
           <Text variant="caption" color="onSurfaceVariant">
             {unit}
           </Text>

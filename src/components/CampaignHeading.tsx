@@ -6,6 +6,7 @@ import { spacing } from '@/themes';
 
 import { BrandLogo } from './BrandLogo';
 import { Text } from './Text';
+import { useHasRoomForIcons } from '@/hooks/useHasRoomForIcons';
 
 export type BrandIdentity = Pick<PublicBrand, 'name' | 'logoUrl' | 'category'>;
 
@@ -24,11 +25,14 @@ export function CampaignHeading({
   detail,
   variant = 'row',
 }: CampaignHeadingProps): ReactElement {
+  const hasRoomForIcons = useHasRoomForIcons();
   const isRow = variant === 'row';
 
   return (
     <View style={styles.heading}>
-      <BrandLogo name={brand.name} logoUrl={brand.logoUrl} category={brand.category} />
+      {hasRoomForIcons ? (
+        <BrandLogo name={brand.name} logoUrl={brand.logoUrl} category={brand.category} />
+      ) : null}
       <View style={styles.titles}>
         <Text
           variant={variant}

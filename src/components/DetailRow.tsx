@@ -7,6 +7,7 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasRoomForIcons } from '@/hooks/useHasRoomForIcons';
 
 /** Fits a seven-figure amount as the title. */
 const MIN_TEXT_WIDTH = 136;
@@ -40,12 +41,15 @@ export function DetailRow({
   onPress,
 }: DetailRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const hasRoomForIcons = useHasRoomForIcons();
   const content = (
     <>
-      <View style={styles.icon}>
-        <IconCircle icon={icon} tone={tone} />
-        {iconBadge ? <View style={styles.iconBadge}>{iconBadge}</View> : null}
-      </View>
+      {hasRoomForIcons || iconBadge ? (
+        <View style={styles.icon}>
+          <IconCircle icon={icon} tone={tone} />
+          {iconBadge ? <View style={styles.iconBadge}>{iconBadge}</View> : null}
+        </View>
+      ) : null}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="row" numberOfLines={maxTitleLines}>

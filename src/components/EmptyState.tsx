@@ -71,7 +71,7 @@ const createStyles = defineStyles(({ colors }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
-  compact: { paddingVertical: spacing.xs },
+  compact: { paddingVertical: spacing.sm },
   illustration: { width: 188, height: 112, marginBottom: spacing.lg },
   backCard: { width: 156, height: 80, borderRadius: radii.card, transform: [{ rotate: '-6deg' }] },
   frontCard: {

@@ -44,7 +44,7 @@ export function FilterChip({
     >
       <View style={[styles.chip, { backgroundColor: isSelected ? colors.primary : controlColor }]}>
         {icon ? <Icon name={icon} size={16} color={foreground} /> : null}
-        <Text variant="chip" color={foreground} numberOfLines={1}>
+        <Text variant="chip" color={foreground} align="center" style={styles.label}>
           {label}
         </Text>
       </View>
@@ -53,7 +53,8 @@ export function FilterChip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { paddingVertical: CHIP_TOUCH_PADDING },
+  touchTarget: { maxWidth: '100%', paddingVertical: CHIP_TOUCH_PADDING },
+  label: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
   chip: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useHasRoomForIcons } from '@/hooks/useHasRoomForIcons';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -39,11 +40,13 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const hasRoomForIcons = useHasRoomForIcons();
+  const leadingElement = icon ? <IconCircle icon={icon} tone={tone} /> : leading;
   const hasChevron = onPress !== undefined && trailing === undefined;
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+      {hasRoomForIcons ? leadingElement : null}
       <View style={styles.body}>
         <View style={styles.titles}>
           <Text variant="row" color={titleColor} numberOfLines={maxTitleLines}>

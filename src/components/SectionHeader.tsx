@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     marginTop: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   // Aligns the label with the screen margin and the title, and keeps the full touch target.
   action: { marginHorizontal: -spacing.xl, marginVertical: -spacing.sm },
 });

@@ -6,6 +6,7 @@ import { defineStyles, radii, spacing, useStyles } from '@/themes';
 import { Icon, type IconName } from './Icon';
 import { MetricsSurface } from './MetricsSurface';
 import { Text, type TextProps } from './Text';
+import { useHasRoomForIcons } from '@/hooks/useHasRoomForIcons';
 
 const AVATAR_SIZE = 52;
 
@@ -19,11 +20,12 @@ interface SummaryCardProps {
 /** The navy header card of a screen without figures. */
 export function SummaryCard({ icon, title, message }: SummaryCardProps): ReactElement {
   const styles = useStyles(createStyles);
+  const hasRoomForIcons = useHasRoomForIcons();
   const [initial = ''] = title;
 
   return (
     <MetricsSurface accessible style={styles.card}>
-      <View aria-hidden style={styles.avatar}>
+      <View aria-hidden style={[styles.avatar, !hasRoomForIcons && styles.hidden]}>
         {icon ? (
           <Icon name={icon} size={26} color="onMetricsCard" />
         ) : (
@@ -70,5 +72,6 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.metricsCardDivider,
   },
+  hidden: { display: 'none' },
   body: { flex: 1, gap: 2 },
 }));

@@ -31,7 +31,7 @@ export function LinkQrCode({ url, code }: LinkQrCodeProps): ReactElement {
         />
       </View>
       {code ? (
-        <View>
+        <View style={styles.caption}>
           {/* The spaces make a screen reader spell the code out. */}
           <Text
             variant="figureSmall"
@@ -61,5 +61,6 @@ const createStyles = defineStyles(({ colors }) => ({
     borderRadius: radii.field,
     backgroundColor: qrCodeColors.background,
   },
+  caption: { alignSelf: 'stretch' },
   code: { fontSize: 22, lineHeight: 30, letterSpacing: 2 },
 }));

@@ -38,5 +38,5 @@ export function EditProfileScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  email: { flex: 1, paddingVertical: spacing.md },
+  email: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 });

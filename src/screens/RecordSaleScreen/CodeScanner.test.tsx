@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 
@@ -67,7 +67,7 @@ test('the permission is read again on return to the app', async () => {
 
   app.setAppState('active');
 
-  expect(refreshPermission).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(refreshPermission).toHaveBeenCalledTimes(1));
 });
 
 test('a camera that fails to start can be retried', async () => {
