@@ -2,7 +2,6 @@
 
 use askama::Template;
 use axum::extract::State;
-use axum::http::StatusCode;
 use axum::response::Response;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
@@ -12,9 +11,9 @@ use crate::config::Config;
 use crate::entities::funding::{self, FundingStatus};
 use crate::error::{ApiError, ApiResult};
 use crate::fundings::service::get_funding;
-use crate::http::Path;
+use crate::http::{Path, render_error_page};
 use crate::i18n::Language;
-use crate::pages::{render_message_page, render_page};
+use crate::pages::render_page;
 use crate::state::AppState;
 
 pub fn router() -> OpenApiRouter<AppState> {
@@ -46,7 +45,7 @@ async fn show_checkout_page(
         Ok(Path(funding_id)) => render_checkout_page(&state, funding_id, language).await,
         Err(_) => Err(ApiError::not_found()),
     };
-    result.unwrap_or_else(|error| render_error_page(&error, language))
+    result.unwrap_or_else(|error| render_error_page(&error, language, "pages.checkout_not_found"))
 }
 
 async fn render_checkout_page(
@@ -60,13 +59,4 @@ async fn render_checkout_page(
         config: &state.config,
         funding,
     })
-}
-
-fn render_error_page(error: &ApiError, language: Language) -> Response {
-    let status = error.status();
-    if status == StatusCode::NOT_FOUND {
-        return render_message_page(status, language, "pages.checkout_not_found");
-    }
-    tracing::error!(code = error.code(), %error, "checkout page failed");
-    render_message_page(status, language, "pages.link_unavailable")
 }
