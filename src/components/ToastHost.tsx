@@ -55,7 +55,7 @@ function ToastCard({
   );
 }
 
-const createStyles = defineStyles(({ colors }) => ({
+const createStyles = defineStyles(({ colors, isDark }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -67,7 +67,8 @@ const createStyles = defineStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radii.metricsCard,
-    backgroundColor: colors.card,
+    // A shadow does not separate a card from the dark palette's background.
+    backgroundColor: isDark ? colors.outline : colors.card,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
   texts: { flexShrink: 1 },

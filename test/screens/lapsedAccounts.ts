@@ -2,7 +2,7 @@ import type { BrandOwnerOptions, Scenario } from '@dev/scenario';
 
 /**
  * Creates two brand owners whose plans did not renew. Each promotes the other's campaign, so they
- * also cover a missing payout email, a shortfall and a withdrawal in progress.
+ * also cover a missing payout email, a shortfall and the weekly withdrawal limit.
  */
 export async function createLapsedAccounts(
   scenario: Scenario,

@@ -70,6 +70,17 @@ test('a campaign paused by its cap is published again with a higher budget', asy
   expect(fixture.server.state.campaigns).toMatchObject([{ status: 'active' }]);
 });
 
+test('a campaign paused by last month’s cap offers Publish', async () => {
+  const fixture = await createOwnedReferral('dashboard', { budgetCap: '6' });
+  const { scenario } = fixture;
+  await scenario.approveConversion(fixture.owner, await scenario.createConversion(fixture));
+  await scenario.advanceClock(31);
+
+  await renderApp(fixture);
+
+  expect(await screen.findByRole('button', { name: 'Publish' })).toBeEnabled();
+});
+
 test('a campaign without postbacks points to Setup', async () => {
   await renderApp(await createOwnedReferral('dashboard'));
 

@@ -78,7 +78,7 @@ function CampaignDashboard({
             >
               {(loadedCampaign) => (
                 <>
-                  <StatusNotice campaign={loadedCampaign} />
+                  <StatusNotice campaign={loadedCampaign} budget={stats?.budget} />
                   <SectionChips
                     section={section}
                     pendingCount={stats?.totals.pendingConversions}

@@ -1,20 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import { Decimal } from 'decimal.js';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showErrorToast } from '@/api/errorMessages';
-import type { Campaign } from '@/api/types';
+import type { Budget, Campaign } from '@/api/types';
 import { Banner } from '@/components/Banner';
 import type { ButtonProps } from '@/components/Button';
 import { usePublishCampaign } from '@/hooks/usePublishCampaign';
 
+interface StatusNoticeProps {
+  campaign: Campaign;
+  budget: Budget | undefined;
+}
+
 /** Says why a campaign takes no conversions, and offers the remedy. */
-export function StatusNotice({ campaign }: { campaign: Campaign }): ReactElement | null {
+export function StatusNotice({ campaign, budget }: StatusNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { publishCampaign, isPublishing } = usePublishCampaign();
   const { id: campaignId, status } = campaign;
   const pauseReason = campaign.pauseReason ?? 'manual';
+  // The pause outlasts its cause: a new month or a higher cap leaves only Publish to do.
+  const isCapReached = budget?.cap && new Decimal(budget.approved).gte(budget.cap);
 
   const publishAction: ButtonProps = {
     label: t('campaigns.publish.action'),
@@ -34,7 +42,12 @@ export function StatusNotice({ campaign }: { campaign: Campaign }): ReactElement
       return <Banner message={t('dashboard.notices.draft')} action={publishAction} />;
     case 'archived':
       return (
-        <Banner tone="neutral" icon="archive-outline" message={t('dashboard.notices.archived')} />
+        <Banner
+          tone="neutral"
+          icon="archive-outline"
+          title={t('editor.archived.title')}
+          message={t('dashboard.notices.archived')}
+        />
       );
     case 'paused':
       return (
@@ -43,7 +56,7 @@ export function StatusNotice({ campaign }: { campaign: Campaign }): ReactElement
           icon="pause-circle-outline"
           title={t(`campaigns.pauseReasons.${pauseReason}`)}
           message={t(`dashboard.notices.${pauseReason}`)}
-          action={pauseReason === 'budget_cap' ? editBudgetAction : publishAction}
+          action={pauseReason === 'budget_cap' && isCapReached ? editBudgetAction : publishAction}
         />
       );
   }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServer, pressButton, renderApp } from '@test/app';
+import { createTestServer, pressButton, renderApp, waitUntilCached } from '@test/app';
 
 const route = '/campaigns';
 
@@ -74,4 +74,17 @@ test('the checklist disappears when its last step is complete', async () => {
   await server.scenario.createConversion(referral);
 
   await waitFor(() => expect(screen.queryByText('Get started')).not.toBeOnTheScreen());
+});
+
+test('an expired plan does not bring the checklist back', async () => {
+  const server = createTestServer();
+  const { owner } = await server.scenario.createAvailableBalance('25.00');
+  await server.scenario.advanceClock(40);
+  await server.scenario.runJobs();
+
+  await renderApp({ server, user: owner, route });
+
+  await screen.findByText('Your plan has expired');
+  await waitUntilCached('hasPublishedCampaign');
+  expect(screen.queryByText('Get started')).not.toBeOnTheScreen();
 });

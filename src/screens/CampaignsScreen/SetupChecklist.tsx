@@ -30,7 +30,8 @@ export function SetupChecklist(props: SetupChecklistProps): ReactElement | null 
   const { t } = useTranslation();
   const steps = useChecklistSteps(props);
   const completedCount = steps.filter((step) => step.isComplete).length;
-  if (completedCount === steps.length) return null;
+  // An expired plan has its own notice, and does not make an established brand new again.
+  if (completedCount === steps.length || props.brand.planStatus === 'expired') return null;
 
   const progressLabel = t('campaigns.checklist.progress', {
     completed: completedCount,

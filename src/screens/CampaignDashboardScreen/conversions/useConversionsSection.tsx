@@ -46,14 +46,12 @@ export function useConversionsSection(
     ),
     emptyState: status ? (
       <EmptyState
-        isCompact
         icon="filter-variant"
         title={t('conversions.noMatches')}
         action={{ label: t('conversions.showAll'), onPress: () => setStatus(undefined) }}
       />
     ) : (
       <EmptyState
-        isCompact
         icon="cart-check"
         title={t('conversions.emptyTitle')}
         message={t('dashboard.conversions.emptyMessage')}

@@ -39,7 +39,6 @@ export function usePromotersSection({
       ),
     emptyState: (
       <EmptyState
-        isCompact
         icon="account-multiple-outline"
         title={t('dashboard.promoters.emptyTitle')}
         message={t('dashboard.promoters.emptyMessage')}
