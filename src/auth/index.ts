@@ -1,5 +1,5 @@
 export { SessionProvider, useSession } from './SessionProvider';
 export { SwitchAccountButton } from './SwitchAccountButton';
-export { isOnboarded, useCurrentUser, type OnboardedUser } from './useCurrentUser';
+export { isOnboarded, useCurrentUser } from './useCurrentUser';
 export { UserLoader } from './UserLoader';
 export { useSignIn } from './useSignIn';

@@ -55,7 +55,6 @@ export function Input({
       error={error}
       isErrorTextHidden={isErrorTextHidden}
       isFocused={isFocused}
-      isDisabled={inputProps.editable === false}
     >
       {icon ? <Icon name={icon} size={20} color="onSurfaceVariant" /> : null}
       <TextInput

@@ -1,6 +1,5 @@
 export { createNavigationTheme } from './libraryThemes';
 export { categoryColors, type ColorName, onCategoryColor, qrCodeColors } from './palettes';
-export type { Theme } from './theme';
 export { ThemeProvider, useAppearance, useTheme } from './ThemeProvider';
 export { durations, radii, sizes, spacing } from './tokens';
 export { type Tone, tones } from './tones';
