@@ -72,10 +72,13 @@ async fn process_batches<H: BatchHandler>(
             Ok(outputs) => outputs.into_iter().map(Ok).collect(),
             Err(error) => result_senders.iter().map(|_| Err(error.clone())).collect(),
         };
-        for (result_sender, result) in result_senders.into_iter().zip(results) {
-            // The receiver is gone when the client has disconnected.
-            let _ = result_sender.send(result);
-        }
+        // Waking the requests takes system calls, which must not delay the next batch.
+        tokio::spawn(async move {
+            for (result_sender, result) in result_senders.into_iter().zip(results) {
+                // The receiver is gone when the client has disconnected.
+                let _ = result_sender.send(result);
+            }
+        });
     }
 }
 
