@@ -20,9 +20,12 @@ async function fetchOwnBrand(client: ApiClient): Promise<Brand | null> {
 }
 
 /** `data` is null when the account has no brand. */
-export function useOwnBrandQuery({ enabled = true } = {}): UseQueryResult<Brand | null> {
+export function useOwnBrandQuery(options?: {
+  enabled?: boolean;
+  refetchOnMount?: 'always';
+}): UseQueryResult<Brand | null> {
   const client = useApiClient();
-  return useQuery({ queryKey: OWN_BRAND_KEY, queryFn: () => fetchOwnBrand(client), enabled });
+  return useQuery({ queryKey: OWN_BRAND_KEY, queryFn: () => fetchOwnBrand(client), ...options });
 }
 
 export function useBrandQuery(id: string): UseQueryResult<PublicBrand> {

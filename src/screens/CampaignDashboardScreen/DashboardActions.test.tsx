@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createOwnedReferral, pressButton, renderApp } from '@test/app';
+import { createOwnedReferral, pressButton, renderApp, waitUntilCached } from '@test/app';
 
 async function openMenu(transition?: 'pause' | 'archive') {
   const fixture = await createOwnedReferral('dashboard');
@@ -54,6 +54,20 @@ test('Publish with an expired plan opens the paywall', async () => {
   const { scenario } = await openMenu('pause');
   await scenario.advanceClock(38);
   await scenario.runJobs();
+
+  await pressButton('Publish');
+
+  expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
+});
+
+test('the paywall stays open when the app has not heard that the plan expired', async () => {
+  const fixture = await createOwnedReferral('dashboard');
+  await fixture.owner.api.post('/campaigns/{id}/pause', { path: { id: fixture.campaign.id } });
+  fixture.server.hangRoute('GET /stream');
+  await renderApp(fixture);
+  await waitUntilCached('planStatus');
+  await fixture.scenario.advanceClock(38);
+  await fixture.scenario.runJobs();
 
   await pressButton('Publish');
 

@@ -12,26 +12,28 @@ import { PlanRequest } from './PlanRequest';
 import { StorePurchase } from './StorePurchase';
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>): ReactElement {
-  const brandQuery = useOwnBrandQuery();
+  const brandQuery = useOwnBrandQuery({ refetchOnMount: 'always' });
   const plansQuery = usePlansQuery();
   const isFocused = useIsFocused();
   const brand = brandQuery.data;
   const plans = plansQuery.data;
   const isPlanActive = brand?.planStatus === 'active';
+  // The cache can still say `active` when the server has just refused for lack of a plan.
+  const isPlanConfirmed = isPlanActive && brandQuery.isFetchedAfterMount;
   const opensEditor = route.params?.next === 'editor';
 
   // The brand query follows a purchase, a restore and an activation by the operator alike.
   useEffect(() => {
-    if (!isPlanActive || !isFocused) return;
+    if (!isPlanConfirmed || !isFocused) return;
 
     if (opensEditor) {
       navigation.replace('CampaignEditor');
     } else {
       navigation.goBack();
     }
-  }, [isFocused, isPlanActive, navigation, opensEditor]);
+  }, [isFocused, isPlanConfirmed, navigation, opensEditor]);
 
-  if (!brand || !plans) {
+  if (!brand || !plans || (isPlanActive && !isPlanConfirmed)) {
     const query = {
       data: undefined,
       error: brandQuery.error ?? plansQuery.error,
