@@ -1,6 +1,6 @@
 import type { ScreenState } from './launches';
 import type { AccountName, SampleIds } from './sampleData';
-import { enterText, pressButton, selectOption, type Step } from './steps';
+import { enterText, pressButton, selectOption, waitForButton, type Step } from './steps';
 
 export interface Screen {
   name: string;
@@ -40,7 +40,8 @@ export function listScreens(ids: Partial<SampleIds>): Record<AccountName, Screen
 
   return {
     signedOut: [
-      { name: 'welcome', path: '/welcome', states: [...FORM, 'unreachable', 'update-required'] },
+      { name: 'welcome', path: '/welcome', states: [...FORM, 'update-required'] },
+      { name: 'welcome', path: '/welcome', steps: [waitForButton('common.retry')], states: ['unreachable'] },
       { name: 'welcome-request', path: '/welcome', steps: [enterText('welcome.email', 'name@example.com'), pressButton('common.requestCode')], states: REQUEST },
       { name: 'welcome-invalid', path: '/welcome', steps: [pressButton('common.requestCode')] },
       { name: 'sign-in-code', path: '/sign-in/name@example.com', states: FORM },

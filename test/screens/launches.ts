@@ -4,7 +4,6 @@ import type { Page, Route } from '@playwright/test';
 
 /** Without answers to these, the app would not get as far as a screen. */
 const SESSION_PATHS = ['/config', '/me', '/stream'];
-const QUERY_RETRY_DELAY_MS = 1000;
 const API_URLS = `http://${PREVIEW_API_HOST}/**`;
 
 /** `offline` has saved data, and `uncached` is offline without any. */
@@ -95,11 +94,7 @@ export const LAUNCHES: Launch[] = [
   { state: 'error', beforeLoad: interceptData(abortRequest) },
   { state: 'submitting', isPending: true, beforeLoad: interceptWrites(ignoreRequest) },
   { state: 'failed', beforeLoad: interceptWrites(abortRequest) },
-  {
-    state: 'unreachable',
-    beforeLoad: (page) => page.route(API_URLS, abortRequest),
-    afterLoad: (page) => page.waitForTimeout(2 * QUERY_RETRY_DELAY_MS),
-  },
+  { state: 'unreachable', beforeLoad: (page) => page.route(API_URLS, abortRequest) },
   { state: 'crash', beforeLoad: overrideResponse('/campaigns*', { items: [{}] }) },
   { state: 'update-available', beforeLoad: overrideVersions('1.0.0') },
   { state: 'update-required', beforeLoad: overrideVersions('99.0.0') },

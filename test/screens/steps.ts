@@ -26,6 +26,10 @@ export function pressButton(key: ParseKeys): Step {
   return (page, language) => getControl(page, language, 'button', key).click();
 }
 
+export function waitForButton(key: ParseKeys): Step {
+  return (page, language) => getControl(page, language, 'button', key).waitFor();
+}
+
 export function selectOption(key: ParseKeys): Step {
   return (page, language) => getControl(page, language, 'radio', key).click();
 }
