@@ -9,6 +9,7 @@ jest.mock('expo-web-browser', () => ({ dismissBrowser: jest.fn(async () => ({}))
 async function returnFromCheckout() {
   const server = createTestServer();
   await renderApp({ server, user: await server.scenario.createBrandOwner(), route: '/earnings' });
+  await screen.findByRole('heading', { name: 'Funding' });
   await act(async () => {
     for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) {
       listener({ url: 'vouchmint://' });
