@@ -73,7 +73,7 @@ impl Language {
         !matches!(self, Self::English | Self::Japanese | Self::Chinese)
     }
 
-    pub fn translate(self, key: &str) -> String {
+    pub fn translate_key(self, key: &str) -> String {
         rust_i18n::t!(key, locale = self.tag()).into_owned()
     }
 
@@ -83,7 +83,7 @@ impl Language {
             .iter()
             .map(|(name, value)| (*name, value.to_string()))
             .unzip();
-        rust_i18n::replace_patterns(&self.translate(key), &names, &values)
+        rust_i18n::replace_patterns(&self.translate_key(key), &names, &values)
     }
 
     pub fn from_headers(headers: &HeaderMap) -> Self {

@@ -1,1 +1,1 @@
-<a class="button app-link" href="vouchmint://">{{ language.translate("pages.actions.open_app") }}</a>
+<a class="button app-link" href="vouchmint://">{{ language.translate_key("pages.actions.open_app") }}</a>

@@ -3,9 +3,9 @@
 <p class="figure{% if character_count > 19 %} longest{% else if character_count > 12 %} long{% endif %}">{{ amount }}</p>
 {% match funding.status %}
 {% when FundingStatus::Created %}
-<span class="badge warning">{{ language.translate("pages.checkout.statuses.created") }}</span>
+<span class="badge warning">{{ language.translate_key("pages.checkout.statuses.created") }}</span>
 {% when FundingStatus::Completed %}
-<span class="badge success">{{ language.translate("pages.checkout.statuses.completed") }}</span>
+<span class="badge success">{{ language.translate_key("pages.checkout.statuses.completed") }}</span>
 {% when FundingStatus::Failed %}
-<span class="badge error">{{ language.translate("pages.checkout.statuses.failed") }}</span>
+<span class="badge error">{{ language.translate_key("pages.checkout.statuses.failed") }}</span>
 {% endmatch %}

@@ -18,7 +18,7 @@
 </section>
 {% match key %}
 {% when "pages.link_unavailable" %}
-<a class="button" href="">{{ language.translate("pages.actions.retry") }}</a>
+<a class="button" href="">{{ language.translate_key("pages.actions.retry") }}</a>
 {% when "pages.checkout_not_found" | "pages.statement_expired" %}
 {% include "app_link.html" %}
 {% else %}

@@ -31,30 +31,30 @@
 {% block content %}
 {% if campaign.status == CampaignStatus::Active %}
 <section class="voucher">
-  <h2>{{ language.translate("pages.offer.instruction") }}</h2>
+  <h2>{{ language.translate_key("pages.offer.instruction") }}</h2>
   <svg class="qr-code" viewBox="0 0 {{ qr_code.size() }} {{ qr_code.size() }}" role="img"
-       aria-label="{{ language.translate("pages.offer.qr_code_label") }}">
+       aria-label="{{ language.translate_key("pages.offer.qr_code_label") }}">
     <path d="{{ self.build_qr_code_path() }}"/>
   </svg>
   <p class="code" translate="no">{{ code }}</p>
-  <p class="caption">{{ language.translate("pages.offer.hint") }}</p>
+  <p class="caption">{{ language.translate_key("pages.offer.hint") }}</p>
 </section>
 {% if !campaign.description.is_empty() %}
 <section>
-  <h2>{{ language.translate("pages.offer.about") }}</h2>
+  <h2>{{ language.translate_key("pages.offer.about") }}</h2>
   <p class="description multiline">{{ campaign.description }}</p>
 </section>
 {% endif %}
 {% else %}
 <section class="message">
   {% call illustration::render("warning") %}{% include "icons/storefront.svg" %}{% endcall %}
-  <h2>{{ language.translate("pages.offer_inactive.title") }}</h2>
-  <p>{{ language.translate("pages.offer_inactive.message") }}</p>
+  <h2>{{ language.translate_key("pages.offer_inactive.title") }}</h2>
+  <p>{{ language.translate_key("pages.offer_inactive.message") }}</p>
 </section>
 {% endif %}
 {% if let Some(website) = brand.website %}
 <div class="actions">
-  <a class="button secondary" href="{{ website }}" rel="nofollow ugc">{{ language.translate("pages.offer.website") }}</a>
+  <a class="button secondary" href="{{ website }}" rel="nofollow ugc">{{ language.translate_key("pages.offer.website") }}</a>
 </div>
 {% endif %}
 {% endblock %}

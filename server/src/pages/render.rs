@@ -56,8 +56,8 @@ pub fn render_message_page(status: StatusCode, language: Language, key: &str) ->
     let page = MessagePage {
         language,
         key,
-        title: language.translate(&format!("{key}.title")),
-        message: language.translate(&format!("{key}.message")),
+        title: language.translate_key(&format!("{key}.title")),
+        message: language.translate_key(&format!("{key}.message")),
     };
     (status, render_page(&page)).into_response()
 }

@@ -30,7 +30,7 @@ impl Cell {
             Self::Empty => String::new(),
             Self::Text(text) if is_formula(&text) || is_lossy_number(&text) => format!("'{text}"),
             Self::Text(text) => text,
-            Self::Label(key) => locale.language.translate(&format!("statements.{key}")),
+            Self::Label(key) => locale.language.translate_key(&format!("statements.{key}")),
             Self::Money(amount, currency) => {
                 let amount = Amount::new(amount, currency).to_string();
                 if locale.uses_decimal_comma {
